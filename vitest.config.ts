@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server}/test/**/*.test.ts'],
+    setupFiles: ['contract/test/seed-properties.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
