@@ -1,0 +1,1 @@
+export const sellingRefusals = {} as const;
