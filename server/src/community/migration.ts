@@ -1,0 +1,3 @@
+import type { Migration } from '../db/schema-builder';
+
+export const createCommunityTables: Migration = async () => undefined;

@@ -1,0 +1,18 @@
+import { once } from 'node:events';
+import type { FastifyInstance } from 'fastify';
+import type { Marketplace } from '../marketplace';
+import { startTimedWork } from '../orders/timed-work';
+
+/** Serves until SIGINT or SIGTERM, then lets the requests and timed work under way finish. */
+export async function serveUntilStopped(
+  app: FastifyInstance,
+  market: Marketplace,
+  onListening: (url: string) => void = () => undefined,
+): Promise<void> {
+  const url = await app.listen({ port: market.settings.PORT, host: market.settings.HOST });
+  const stopTimedWork = startTimedWork(market);
+  onListening(url);
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  market.log.info('stopping');
+  await Promise.all([app.close(), stopTimedWork()]);
+}

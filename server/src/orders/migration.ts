@@ -1,0 +1,3 @@
+import type { Migration } from '../db/schema-builder';
+
+export const createOrderTables: Migration = async () => undefined;

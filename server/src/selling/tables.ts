@@ -1,0 +1,1 @@
+export type SellingTables = Record<never, never>;

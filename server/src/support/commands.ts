@@ -1,0 +1,3 @@
+import type { Commands } from '../cli/console';
+
+export const supportCommands: Commands = () => undefined;
