@@ -1,16 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { EXPO_CLI, EXPO_ENVIRONMENT } from './expo';
+import { exportApp } from './expo';
 
 const draft = resolve('mobile/.expo/web-build');
 
-execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', draft], {
-  cwd: 'mobile',
-  env: EXPO_ENVIRONMENT,
-  stdio: 'inherit',
-});
+exportApp(['web'], draft);
 
 const shipped = readdirSync(draft, { recursive: true, encoding: 'utf8' }).map((name) => join(draft, name));
 for (const file of shipped.filter((name) => /\.(js|css|html|ttf)$/.test(name))) {
