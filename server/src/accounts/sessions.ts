@@ -25,3 +25,7 @@ export const memberOfToken = (db: Db, token: string): Promise<Member | undefined
     .select(['users.id', 'name', 'email', 'phone', 'storeId'])
     .where('tokenDigest', '=', digestOf(token))
     .executeTakeFirst();
+
+export async function closeSession(db: Db, token: string): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenDigest', '=', digestOf(token)).execute();
+}

@@ -1,3 +1,4 @@
+import type { Address } from '@toptan/contract/contact';
 import type { Generated } from 'kysely';
 
 export interface UsersTable {
@@ -18,4 +19,35 @@ export interface SessionsTable {
   createdAt: number;
 }
 
-export type AccountTables = { users: UsersTable; sessions: SessionsTable };
+/** A member has at most one: a new code replaces the last. */
+export interface ResetCodesTable {
+  userId: number;
+  codeDigest: string;
+  expiresAt: number;
+}
+
+export interface SellerInvitationsTable {
+  codeDigest: string;
+  storeId: number;
+  expiresAt: number;
+}
+
+export interface AddressesTable extends Address {
+  id: Generated<number>;
+  userId: number;
+}
+
+export interface FavouritesTable {
+  userId: number;
+  productId: number;
+  createdAt: number;
+}
+
+export type AccountTables = {
+  users: UsersTable;
+  sessions: SessionsTable;
+  resetCodes: ResetCodesTable;
+  sellerInvitations: SellerInvitationsTable;
+  addresses: AddressesTable;
+  favourites: FavouritesTable;
+};

@@ -1,0 +1,17 @@
+import type { Selectable } from 'kysely';
+import type { Db } from '../db/connect';
+import { found } from '../refusal';
+import type { ProductsTable } from './tables';
+import { productIsVisible } from './visibility';
+
+/** A product that buyers may see, or NOT_FOUND. */
+export async function visibleProduct(db: Db, id: number): Promise<Selectable<ProductsTable>> {
+  const row = await db
+    .selectFrom('products')
+    .innerJoin('stores', 'stores.id', 'products.storeId')
+    .selectAll('products')
+    .where('products.id', '=', id)
+    .where(productIsVisible)
+    .executeTakeFirst();
+  return found(row, 'product');
+}
