@@ -1,0 +1,34 @@
+import { nameKey } from '@toptan/contract/text';
+import readWorkbookSheets from 'read-excel-file/node';
+import { quoted } from '../faults';
+import { likeliestHeader, type ChosenHeadings } from './columns';
+import { refuseTooManyRows, type Cell, type Sheet } from './sheet';
+
+type NamedSheet = Sheet & { name: string };
+
+async function readSheets(bytes: Buffer): Promise<NamedSheet[]> {
+  const sheets = await readWorkbookSheets(bytes).catch(() => {
+    throw new Error('The file is not a readable .xlsx workbook. Save it again as .xlsx or CSV, without a password.');
+  });
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data.map((cells, index) => ({ line: index + 1, cells: cells as Cell[] })),
+  }));
+}
+
+const namesOf = (sheets: NamedSheet[]): string => sheets.map(({ name }) => quoted(name)).join(', ');
+
+/** The sheet with that name, or else the one sheet that holds a list. */
+export async function readWorkbook(bytes: Buffer, name: string | undefined, chosen: ChosenHeadings): Promise<Sheet> {
+  const sheets = await readSheets(bytes);
+  const lists = sheets.filter((sheet) =>
+    name === undefined ? likeliestHeader(sheet.rows, chosen).known > 1 : nameKey(sheet.name) === nameKey(name),
+  );
+  if (lists.length > 1) throw new Error(`The sheets ${namesOf(lists)} each hold a list. Choose one with --sheet NAME.`);
+  if (name !== undefined && lists.length === 0) {
+    throw new Error(`The workbook has no sheet ${quoted(name)}, only ${namesOf(sheets)}.`);
+  }
+  const rows = (lists[0] ?? sheets[0])?.rows ?? [];
+  refuseTooManyRows(rows.length);
+  return { rows };
+}
