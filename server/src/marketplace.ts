@@ -21,19 +21,29 @@ export interface OpenOptions {
   inMemory?: boolean;
 }
 
-export const sqliteFileOf = (settings: Settings): string => join(settings.TOPTAN_DATA, 'toptan.sqlite');
-export const photoFolderOf = (settings: Settings): string => join(settings.TOPTAN_DATA, 'photos');
+export const sqliteFileIn = (dataFolder: string): string => join(dataFolder, 'toptan.sqlite');
+export const photoFolderIn = (dataFolder: string): string => join(dataFolder, 'photos');
 
 /** Opens the database and brings it up to date. Close it with `db.destroy()`. */
 export async function openMarketplace(settings: Settings, options: OpenOptions = {}): Promise<Marketplace> {
-  mkdirSync(photoFolderOf(settings), { recursive: true, mode: 0o700 });
+  mkdirSync(photoFolderIn(settings.TOPTAN_DATA), { recursive: true, mode: 0o700 });
   const log = pino({ level: settings.LOG_LEVEL });
-  const connection = connect(settings.DATABASE_URL, options.inMemory ? ':memory:' : sqliteFileOf(settings), log);
+  const connection = connect(
+    settings.DATABASE_URL,
+    options.inMemory ? ':memory:' : sqliteFileIn(settings.TOPTAN_DATA),
+    log,
+  );
   try {
     await migrate(connection);
   } catch (error) {
     await connection.db.destroy();
     throw error;
   }
-  return { ...connection, settings, log, now: options.now ?? Date.now, photos: photoFolder(photoFolderOf(settings)) };
+  return {
+    ...connection,
+    settings,
+    log,
+    now: options.now ?? Date.now,
+    photos: photoFolder(photoFolderIn(settings.TOPTAN_DATA)),
+  };
 }

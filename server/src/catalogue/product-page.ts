@@ -1,20 +1,12 @@
 import { estimateShipDay } from '@toptan/contract/calendar';
 import { meanRating, photoPath, thumbnailPath, type ProductPage } from '@toptan/contract/catalogue';
 import type { Marketplace } from '../marketplace';
-import { found } from '../refusal';
 import { photoNamesOf } from './photo-names';
 import { readStoreFront } from './stores';
-import { productIsVisible } from './visibility';
+import { visibleProduct } from './visible-product';
 
 export async function readProductPage({ db, now }: Marketplace, id: number): Promise<ProductPage> {
-  const row = await db
-    .selectFrom('products')
-    .innerJoin('stores', 'stores.id', 'products.storeId')
-    .selectAll('products')
-    .where('products.id', '=', id)
-    .where(productIsVisible)
-    .executeTakeFirst();
-  const product = found(row, 'product');
+  const product = await visibleProduct(db, id);
   const [store, variants] = await Promise.all([
     readStoreFront(db, product.storeId),
     db

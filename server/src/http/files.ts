@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { photoFolderOf, type Marketplace } from '../marketplace';
+import { photoFolderIn, type Marketplace } from '../marketplace';
 import { builtPath } from '../package-files';
 import { Refusal } from '../refusal';
 
@@ -12,7 +12,7 @@ const NOT_A_SCREEN = /^\/(api|photos|assets|_expo)(\/|\?|$)/;
 /** Serves the photos, and the app's web build for every address that may be one of its screens. */
 export async function serveFiles(app: FastifyInstance, { settings, log }: Marketplace): Promise<void> {
   await app.register(staticFiles, {
-    root: photoFolderOf(settings),
+    root: photoFolderIn(settings.TOPTAN_DATA),
     prefix: '/photos/',
     decorateReply: false,
     maxAge: '1y',
