@@ -44,7 +44,7 @@ type Basket<Line extends PriceableLine> = Pick<StoreGroup<Line>, 'store' | 'line
 function groupByStore<Line extends PriceableLine>(lines: readonly Line[]): Basket<Line>[] {
   const baskets = new Map<number, Basket<Line>>();
   for (const line of lines) {
-    const basket = baskets.get(line.store.id) ?? { store: line.store, lines: [], subtotal: 0 };
+    const basket: Basket<Line> = baskets.get(line.store.id) ?? { store: line.store, lines: [], subtotal: 0 };
     basket.lines.push(line);
     basket.subtotal += lineTotal(line);
     baskets.set(line.store.id, basket);
