@@ -69,7 +69,8 @@ const createShipments: Migration = async (db, engine) => {
     .execute();
   const indexes = {
     shipmentsByOrder: '("orderId")',
-    shipmentsByStatus: '(status, "shippedAt")',
+    shipmentsUnderWay: '("shippedAt") where "shippedAt" is not null and "deliveredAt" is null',
+    shipmentsHeld: '(id) where held = 1',
     shipmentsByStoreStatus: '("storeId", status, "openedAt", id)',
     shipmentsByStoreShipped: '("storeId", "shippedAt") where "shippedAt" is not null',
     shipmentsByStorePaid: '("storeId", "paidAt") where "paidAt" is not null',

@@ -1,0 +1,73 @@
+import { formatLira, toLira, type Kurus } from '@toptan/contract/money';
+import { priceCart, type CartPrice } from '@toptan/contract/pricing';
+import { voucherKey, type Voucher, type VoucherFault } from '@toptan/contract/voucher';
+import { sql, type Selectable } from 'kysely';
+import type { Db } from '../db/connect';
+import { Refusal } from '../refusal';
+import type { OfferedLine } from './offers';
+import type { VouchersTable } from './tables';
+
+export type VoucherRecord = Selectable<VouchersTable> & Pick<Voucher, 'storeName'>;
+
+export const voucherStoreName = sql<string | null>`(select name from stores where stores.id = vouchers."storeId")`.as(
+  'storeName',
+);
+
+function usable(voucher: VoucherRecord | undefined): VoucherRecord {
+  if (!voucher) throw new Refusal('VOUCHER_UNKNOWN', 'There is no such code');
+  if (voucher.disabled) throw refusalFor('VOUCHER_EXPIRED', voucher);
+  return voucher;
+}
+
+export const readVoucher = async (db: Db, code: string): Promise<VoucherRecord> =>
+  usable(
+    await db
+      .selectFrom('vouchers')
+      .selectAll()
+      .select(voucherStoreName)
+      .where('code', '=', voucherKey(code))
+      .executeTakeFirst(),
+  );
+
+/** Reads the voucher through a write that changes nothing, so that orders using it take turns. */
+export const lockVoucher = async (trx: Db, code: string): Promise<VoucherRecord> =>
+  usable(
+    await trx
+      .updateTable('vouchers')
+      .set('disabled', sql.ref<0 | 1>('disabled'))
+      .where('code', '=', voucherKey(code))
+      .returningAll()
+      .returning(voucherStoreName)
+      .executeTakeFirst(),
+  );
+
+function refusalFor(fault: VoucherFault, { minSpend, storeName }: Voucher): Refusal {
+  switch (fault) {
+    case 'VOUCHER_EXPIRED':
+      return new Refusal(fault, 'This code has expired');
+    case 'VOUCHER_USED_UP':
+      return new Refusal(fault, 'This code is used up');
+    case 'VOUCHER_WRONG_STORE':
+      return new Refusal(fault, `This code is only for ${storeName}`, { storeName });
+    case 'VOUCHER_MIN_SPEND': {
+      const message = `This code needs ${formatLira(minSpend, 'en')} of items`;
+      return new Refusal(fault, message, { minSpend: toLira(minSpend), storeName });
+    }
+  }
+}
+
+/** Prices the lines, and refuses a voucher that can't be used on them. */
+export function priceOrRefuse(lines: OfferedLine[], voucher: Voucher | null, now: number): CartPrice<OfferedLine> {
+  const price = priceCart(lines, voucher, now);
+  if (voucher && price.voucherFault) throw refusalFor(price.voucherFault, voucher);
+  return price;
+}
+
+/** Changes a coupon's uses or a gift's balance. The figure that a voucher lacks is null, and stays null. */
+export async function adjustVoucher(trx: Db, id: number, change: { uses: number; balance: Kurus }): Promise<void> {
+  await trx
+    .updateTable('vouchers')
+    .set((eb) => ({ usesLeft: eb('usesLeft', '+', change.uses), balance: eb('balance', '+', change.balance) }))
+    .where('id', '=', id)
+    .execute();
+}

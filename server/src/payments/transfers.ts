@@ -1,0 +1,67 @@
+import { formatLira, type Kurus } from '@toptan/contract/money';
+import type { Order } from '@toptan/contract/order';
+import type { Db } from '../db/connect';
+import { readPage, type Page } from '../db/paging';
+import type { Marketplace } from '../marketplace';
+import { withLockedOrder } from '../orders/locking';
+import { readOrder } from '../orders/reading';
+import { found, Refusal } from '../refusal';
+import { tidyCode } from '../tokens';
+import { receivedFor } from './ledger';
+import { receiveMoney } from './receiving';
+
+export interface AwaitedTransfer {
+  reference: string;
+  number: string;
+  contactName: string;
+  total: Kurus;
+  received: Kurus | null;
+  expiresAt: number;
+}
+
+/** The nearest deadline first. */
+export const listAwaitedTransfers = (db: Db, page?: number): Promise<Page<AwaitedTransfer>> =>
+  readPage(
+    db
+      .selectFrom('stockHolds')
+      .innerJoin('orders', 'orders.id', 'stockHolds.orderId')
+      .select(['reference', 'number', 'contactName', 'total', 'expiresAt'])
+      .select((eb) =>
+        eb
+          .selectFrom('payments')
+          .select((sub) => sub.fn.sum<Kurus>('amount').as('sum'))
+          .whereRef('payments.orderId', '=', 'orders.id')
+          .as('received'),
+      )
+      .where('paymentMethod', '=', 'transfer')
+      .orderBy('expiresAt')
+      .orderBy('orders.id'),
+    page,
+  );
+
+/**
+ * Records a transfer seen on the bank statement. A second one for the same order needs `another`,
+ * since entering one transfer twice would have the marketplace refund money that it never had.
+ */
+export async function confirmTransfer(
+  market: Marketplace,
+  reference: string,
+  amount: Kurus,
+  another = false,
+): Promise<Order> {
+  if (amount <= 0) throw new Refusal('INVALID_REQUEST', 'The amount must be more than 0');
+  const sought = market.db.selectFrom('orders').select('id').where('reference', '=', tidyCode(reference));
+  const { id } = found(
+    await sought.where('paymentMethod', '=', 'transfer').executeTakeFirst(),
+    `transfer reference: ${reference}`,
+  );
+  await withLockedOrder(market.db, id, async (trx, order) => {
+    const earlier = await receivedFor(trx, id);
+    if (earlier > 0 && !another) {
+      const recorded = `${formatLira(earlier, 'en')} is already recorded for this reference`;
+      throw new Refusal('WRONG_STATE', `${recorded}. If this is a further transfer, add --another`);
+    }
+    await receiveMoney(trx, order, amount, market.now());
+  });
+  return readOrder(market, id);
+}
