@@ -53,7 +53,7 @@ export const addProductRoute = defineRoute({
   config,
   schema: {
     summary: 'Add a product. A repeat with the same Idempotency-Key saves over the first and adds no second',
-    headers: z.object({ 'idempotency-key': typedText(200).min(1).optional() }),
+    headers: z.looseObject({ 'idempotency-key': typedText(200).min(1).optional() }),
     body: productForm,
     response,
   },

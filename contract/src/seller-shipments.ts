@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { address } from './contact';
 import { money } from './money';
+import { shipmentStatus } from './order';
 import { defineRoute } from './route';
 import { day, id, idParams, instant, pageOf, pageQuery, typedText } from './wire';
 
@@ -14,7 +15,7 @@ export type CargoForm = z.output<typeof cargoForm>;
 /** A seller knows a shipment by its id, and never sees the order's number or the buyer's e-mail. */
 const shipmentHead = z.object({
   id,
-  status: z.enum(['new', 'shipped', 'delivered', 'cancelled']),
+  status: shipmentStatus.exclude(['awaiting_payment']),
   paidAt: instant,
   estShipDate: day,
   /** Items less the store's own discount, plus shipping. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { orderTokenHeader } from './ordering';
 import { defineRoute } from './route';
 import { id, idParams, instant, pageOf, pageQuery, soughtId, typedText } from './wire';
 
@@ -38,7 +39,7 @@ export const supportThread = supportRequest.extend({ messages: z.array(supportMe
 export type SupportThread = z.output<typeof supportThread>;
 
 const config = { access: 'guest' } as const;
-const headers = z.object({ 'x-order-token': z.string().max(200).optional() });
+const headers = orderTokenHeader;
 const response = { 200: supportThread };
 
 export const supportRequestsRoute = defineRoute({

@@ -1,17 +1,11 @@
 import { email } from '@toptan/contract/contact';
 import { instant } from '@toptan/contract/wire';
-import { InvalidArgumentError } from 'commander';
 import { storeNamed } from '../catalogue/stores';
 import { report, table, type Commands, type OperatorConsole } from '../cli/console';
+import { argumentOf } from '../cli/schema-argument';
 import { formatTime } from '../cli/time';
 import type { OneTimeCode } from './one-time-codes';
 import { inviteSeller, listSellers, revokeSeller, withdrawInvitations } from './sellers';
-
-function emailArgument(typed: string): string {
-  const reading = email.safeParse(typed);
-  if (!reading.success) throw new InvalidArgumentError('Give an e-mail address.');
-  return reading.data;
-}
 
 /** The code stands alone on standard output, so that a script can take it. */
 function reportCode(io: OperatorConsole, { code, expiresAt }: OneTimeCode, use: string): void {
@@ -25,7 +19,7 @@ export const accountCommands: Commands = (program, io) => {
     .description("help with members' accounts")
     .command('reset-code')
     .description('print a one-time code with which a member sets a new password')
-    .argument('<email>', "the member's e-mail address", emailArgument)
+    .argument('<email>', "the member's e-mail address", argumentOf(email))
     .action(async (address: string) => {
       const { issueResetCode } = await import('./password-reset');
       const code = await issueResetCode(await io.market(), address);
@@ -47,7 +41,7 @@ export const accountCommands: Commands = (program, io) => {
   seller
     .command('revoke')
     .description('make a seller an ordinary member again')
-    .argument('<email>', "the seller's e-mail address", emailArgument)
+    .argument('<email>', "the seller's e-mail address", argumentOf(email))
     .action(async (address: string) => {
       await revokeSeller((await io.market()).db, address);
       report(io, { email: address, role: 'buyer' }, `${address} is no longer a seller.`);

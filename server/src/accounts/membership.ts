@@ -1,6 +1,8 @@
 import type { SignedIn, SignInForm, SignUpForm } from '@toptan/contract/account';
 import type { Marketplace } from '../marketplace';
+import { attachGuestOrders, forgetMemberOrders } from '../orders/ownership';
 import { Refusal } from '../refusal';
+import { deleteRequestsOf } from '../support/askers';
 import { hashPassword, passwordMatches } from './passwords';
 import { findUserByEmail, signInAs } from './profile';
 import type { Member } from './sessions';
@@ -16,6 +18,7 @@ export async function signUp({ db, now }: Marketplace, form: SignUpForm): Promis
       .returning('id')
       .executeTakeFirst();
     if (!user) throw new Refusal('EMAIL_TAKEN', 'This e-mail address already has an account');
+    await attachGuestOrders(trx, { id: user.id, email });
     return signInAs(trx, user.id, now());
   });
 }
@@ -42,6 +45,8 @@ export async function deleteAccount({ db }: Marketplace, member: Member, passwor
   const user = await findUserByEmail(db, member.email);
   if (!(await passwordMatches(user?.passwordHash, password))) throw new Refusal('WRONG_PASSWORD', 'Wrong password');
   await db.transaction().execute(async (trx) => {
+    await deleteRequestsOf(trx, member.id);
+    await forgetMemberOrders(trx, member.id);
     await trx.deleteFrom('users').where('id', '=', member.id).execute();
   });
 }

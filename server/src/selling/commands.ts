@@ -1,3 +1,8 @@
 import type { Commands } from '../cli/console';
+import { payoutCommands } from './payouts/commands';
+import { storeCommands } from './store-commands';
+import { todayCommands } from './today';
 
-export const sellingCommands: Commands = () => undefined;
+export const sellingCommands: Commands = (program, io) => {
+  for (const commands of [todayCommands, storeCommands, payoutCommands]) commands(program, io);
+};

@@ -1,0 +1,79 @@
+import type { Question, SellerQuestion } from '@toptan/contract/questions';
+import { sql } from 'kysely';
+import { firstThumbnailOf } from '../catalogue/first-thumbnail';
+import { visibleProduct } from '../catalogue/visible-product';
+import type { Db } from '../db/connect';
+import { countOf, readPage, type Page } from '../db/paging';
+import type { Marketplace } from '../marketplace';
+import { found } from '../refusal';
+
+/** Spelled as in the index `questionsByStore`. */
+const isUnanswered = sql<boolean>`("answeredAt" is null)`;
+
+const shownQuestions = (db: Db) => db.selectFrom('questions').selectAll('questions').where('questions.hidden', '=', 0);
+
+/** A question that is sent again while it waits for its answer stays one question. */
+export async function askQuestion(
+  { db, now }: Marketplace,
+  userId: number,
+  productId: number,
+  text: string,
+): Promise<Question> {
+  const { storeId } = await visibleProduct(db, productId);
+  const asked = { userId, productId, text };
+  return db.transaction().execute(async (trx) => {
+    const waiting = trx
+      .selectFrom('questions')
+      .selectAll()
+      .where((eb) => eb.and(asked))
+      .where(isUnanswered);
+    const insert = trx
+      .insertInto('questions')
+      .values({ ...asked, storeId, createdAt: now() })
+      .returningAll();
+    return (await waiting.executeTakeFirst()) ?? insert.executeTakeFirstOrThrow();
+  });
+}
+
+export async function answeredQuestions(db: Db, productId: number, page?: number): Promise<Page<Question>> {
+  await visibleProduct(db, productId);
+  const answered = shownQuestions(db).where('productId', '=', productId).where('answeredAt', 'is not', null);
+  return readPage(answered.orderBy('id', 'desc'), page);
+}
+
+export async function questionsToStore(
+  db: Db,
+  storeId: number,
+  page?: number,
+): Promise<Page<SellerQuestion> & { unanswered: number }> {
+  const own = shownQuestions(db).where('questions.storeId', '=', storeId);
+  const titled = own
+    .innerJoin('products', 'products.id', 'questions.productId')
+    .select(['title as productTitle', 'photos'])
+    .orderBy(isUnanswered, 'desc')
+    .orderBy('questions.id', 'desc');
+  const questions = await readPage(titled, page, await countOf(own));
+  return {
+    ...questions,
+    items: questions.items.map(({ photos, ...question }) => ({ ...question, photo: firstThumbnailOf(photos) })),
+    unanswered: await countOf(own.where(isUnanswered, '=', sql.lit(true))),
+  };
+}
+
+export async function answerQuestion(
+  { db, now }: Marketplace,
+  storeId: number,
+  id: number,
+  answer: string,
+): Promise<Question> {
+  const update = db
+    .updateTable('questions')
+    .set({ answer, answeredAt: now() })
+    .where((eb) => eb.and({ id, storeId, hidden: 0 }));
+  return found(await update.returningAll().executeTakeFirst(), 'question');
+}
+
+export async function setQuestionHidden(db: Db, id: number, hidden: 0 | 1): Promise<void> {
+  const update = db.updateTable('questions').set({ hidden }).where('id', '=', id).returning('id');
+  found(await update.executeTakeFirst(), `question: ${id}`);
+}

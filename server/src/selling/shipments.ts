@@ -1,0 +1,86 @@
+import type { SellerShipment, SellerShipmentRow, ShipmentTab } from '@toptan/contract/seller-shipments';
+import type { NotNull } from 'kysely';
+import { firstThumbnailOf } from '../catalogue/first-thumbnail';
+import type { Db } from '../db/connect';
+import { countOf, readPage, type Page } from '../db/paging';
+import type { Marketplace } from '../marketplace';
+import { addressOf } from '../orders/address';
+import { found } from '../refusal';
+
+/** Those of `ids` that the store may see: its own, once they are paid. */
+async function readShipments(db: Db, storeId: number, ids: number[]): Promise<SellerShipment[]> {
+  if (ids.length === 0) return [];
+  const shipments = await db
+    .selectFrom('shipments')
+    .innerJoin('orders', 'orders.id', 'shipments.orderId')
+    .selectAll('shipments')
+    .select('address')
+    .where('shipments.id', 'in', ids)
+    .$narrowType<{ paidAt: NotNull; status: SellerShipment['status'] }>()
+    .execute();
+  const lines = await db
+    .selectFrom('orderLines')
+    .innerJoin('products', 'products.id', 'orderLines.productId')
+    .selectAll('orderLines')
+    .select(['sku', 'photos'])
+    .where('shipmentId', 'in', ids)
+    .orderBy('orderLines.id')
+    .execute();
+  return ids
+    .flatMap((id) => shipments.find((shipment) => shipment.id === id) ?? [])
+    .filter((shipment) => shipment.storeId === storeId && shipment.paidAt !== null)
+    .map((shipment) => ({
+      ...shipment,
+      address: addressOf(shipment.address),
+      net: shipment.gross - shipment.commission,
+      lines: lines
+        .filter((line) => line.shipmentId === shipment.id)
+        .map((line) => ({ ...line, photo: firstThumbnailOf(line.photos) })),
+    }));
+}
+
+export const readOwnShipment = async (db: Db, storeId: number, id: number): Promise<SellerShipment> =>
+  found((await readShipments(db, storeId, [id]))[0], 'shipment');
+
+export async function openShipment({ db, now }: Marketplace, storeId: number, id: number): Promise<SellerShipment> {
+  const shipment = await readOwnShipment(db, storeId, id);
+  if (shipment.status === 'new') {
+    await db
+      .updateTable('shipments')
+      .set({ openedAt: now() })
+      .where('id', '=', id)
+      .where('openedAt', 'is', null)
+      .execute();
+  }
+  return shipment;
+}
+
+const rowOf = ({ address, lines, ...shipment }: SellerShipment): SellerShipmentRow => ({
+  ...shipment,
+  recipient: address?.recipient ?? '',
+  province: address?.province ?? '',
+  firstTitle: lines[0]?.title ?? '',
+  lineCount: lines.length,
+});
+
+export async function listOwnShipments(
+  db: Db,
+  storeId: number,
+  { tab = 'new', page }: { tab?: ShipmentTab; page?: number },
+): Promise<Page<SellerShipmentRow> & { counts: Record<ShipmentTab, number> }> {
+  const own = db.selectFrom('shipments').select('id').where('storeId', '=', storeId);
+  const waiting = own.where('status', '=', 'new').orderBy('id');
+  const tabs = {
+    new: waiting.where('openedAt', 'is', null),
+    toShip: waiting.where('openedAt', 'is not', null),
+    shipped: own.where('shippedAt', 'is not', null).orderBy('shippedAt', 'desc').orderBy('id', 'desc'),
+  };
+  const counts = {
+    new: await countOf(tabs.new),
+    toShip: await countOf(tabs.toShip),
+    shipped: await countOf(tabs.shipped),
+  };
+  const { items, ...paging } = await readPage(tabs[tab], page, counts[tab]);
+  const ids = items.map(({ id }) => id);
+  return { ...paging, counts, items: (await readShipments(db, storeId, ids)).map(rowOf) };
+}
