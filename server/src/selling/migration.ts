@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { numberedTable, type Migration } from '../db/schema-builder';
 
 export const createSellingTables: Migration = async (db, engine) => {
-  await db.schema.createIndex('productsByStore').on('products').columns(['storeId', 'id']).execute();
+  // Holds all that a seller's search reads, so that it needn't visit the rows.
+  await sql`create index "productsByStore" on products ("storeId", id, "titleKey", brand, sku, barcode)`.execute(db);
   await sql`create index "variantsByBarcode" on variants (barcode) where barcode is not null`.execute(db);
 
   await db.schema

@@ -69,7 +69,7 @@ export async function listOwnShipments(
   { tab = 'new', page }: { tab?: ShipmentTab; page?: number },
 ): Promise<Page<SellerShipmentRow> & { counts: Record<ShipmentTab, number> }> {
   const own = db.selectFrom('shipments').select('id').where('storeId', '=', storeId);
-  const waiting = own.where('status', '=', 'new').orderBy('id');
+  const waiting = own.where('status', '=', 'new').orderBy('paidAt').orderBy('id');
   const tabs = {
     new: waiting.where('openedAt', 'is', null),
     toShip: waiting.where('openedAt', 'is not', null),

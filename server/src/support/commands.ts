@@ -18,10 +18,12 @@ import {
 function reportThread(io: OperatorConsole, thread: ThreadRecord): void {
   const { id, subject, status, name, email, orderNumber, messages } = thread;
   const about = orderNumber === null ? '' : `, about order ${orderNumber}`;
-  // Indented, so that a message can't pass for a heading from staff.
-  const bodies = messages.map(({ from, at, text }) => `${formatTime(at)} ${from}\n${text.replace(/^/gm, '  ')}`);
-  const head = `Request ${id} (${status}): ${subject}\nFrom ${name} <${email}>${about}`;
-  report(io, threadRecord.encode(thread), [head, ...bodies].join('\n\n'));
+  // Lines after the first are indented, so that a buyer's text can't pass for a heading from staff.
+  const parts = [
+    `Request ${id} (${status}): ${subject}\nFrom ${name} <${email}>${about}`,
+    ...messages.map(({ from, at, text }) => `${formatTime(at)} ${from}\n${text}`),
+  ];
+  report(io, threadRecord.encode(thread), parts.map((part) => part.replaceAll('\n', '\n  ')).join('\n\n'));
 }
 
 export const supportCommands: Commands = (program, io) => {
