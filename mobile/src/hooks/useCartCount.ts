@@ -1,0 +1,2 @@
+/** The number on the Cart tab. */
+export const useCartCount = (): number => 0;

@@ -1,0 +1,52 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+export interface ListPage<Item> {
+  items: Item[];
+  total: number;
+  page: number;
+  pageSize: number;
+}
+
+export interface PagedQuery<Page extends ListPage<{ id: number }>> {
+  query: UseInfiniteQueryResult<InfiniteData<Page>>;
+  /** Each item once, even if it moved from one page to the next between two requests. */
+  items: Page['items'];
+  firstPage: Page | undefined;
+}
+
+interface PagedQueryOptions<Page> {
+  queryKey: QueryKey;
+  fetchPage: (page: number, signal: AbortSignal) => Promise<Page>;
+  enabled?: boolean;
+  staleTime?: number;
+  refetchInterval?: number;
+  /** Goes on showing the last list while the one for a new key loads. */
+  keepPrevious?: boolean;
+}
+
+export function usePagedQuery<Page extends ListPage<{ id: number }>>({
+  fetchPage,
+  keepPrevious,
+  ...options
+}: PagedQueryOptions<Page>): PagedQuery<Page> {
+  const query = useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: 1,
+    getNextPageParam: ({ page, pageSize, total }: Page) => (page * pageSize < total ? page + 1 : undefined),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(
+    () => [...new Map(pages?.flatMap((page) => page.items).map((item) => [item.id, item])).values()],
+    [pages],
+  );
+  return { query, items, firstPage: pages?.[0] };
+}

@@ -1,0 +1,2 @@
+// A browser has no keychain.
+export { deviceStorage as secretStorage } from './device-storage';

@@ -1,0 +1,3 @@
+import { defineTexts } from './define';
+
+export const checkoutTexts = defineTexts({ en: {}, tr: {} });

@@ -1,0 +1,20 @@
+// React Native's test environment, plus a way to start the real server. The server's helpers load out here, where
+// Node's own `fetch` and native modules are untouched by the phone's mocks.
+const PhoneEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+let helpers;
+
+async function loadHelpers() {
+  (await import('tsx/esm/api')).register();
+  return {
+    ...(await import('../../../e2e/support/marketplace.ts')),
+    seed: await import('../../../server/test/support/seed.ts'),
+  };
+}
+
+module.exports = class extends PhoneEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.serverHelpers = await (helpers ??= loadHelpers());
+  }
+};
