@@ -7,10 +7,12 @@ import {
   signOutRoute,
   signUpRoute,
 } from '@toptan/contract/account';
+import type { RefusalCode } from '@toptan/contract/refusal';
+import { guessLimit } from '../cart/guessing';
+import type { Connection } from '../db/connect';
 import { bearerTokenOf, memberOf } from '../http/access';
 import type { Routes } from '../http/api';
 import { rateLimit } from '../http/rate-limits';
-import { guessLimit } from './guess-limit';
 import { deleteAccount, signIn, signUp } from './membership';
 import { resetPassword } from './password-reset';
 import { readProfile } from './profile';
@@ -18,12 +20,24 @@ import { redeemInvitation } from './sellers';
 import { closeSession } from './sessions';
 
 const SIGN_UPS_PER_MINUTE = 300;
+const MISSES_PER_EMAIL = 10;
+/** Loose, because many phones share one carrier address. */
+const MISSES_PER_ADDRESS = 300;
+
+type AccountGuess = <Result>(email: string, ip: string, attempt: () => Promise<Result>) => Promise<Result>;
+
+/** Each kind of miss is counted apart, so a member locked out of signing in can still use the operator's code. */
+function accountGuessLimit(connection: Connection, miss: RefusalCode): AccountGuess {
+  const byEmail = guessLimit(connection, `${miss}-by-email`, MISSES_PER_EMAIL, miss);
+  const byAddress = guessLimit(connection, `${miss}-by-address`, MISSES_PER_ADDRESS, miss);
+  return (email, ip, attempt) => byAddress(ip, () => byEmail(email, attempt));
+}
 
 export const signInRoutes: Routes = (api, market) => {
   const signUps = rateLimit(market, 'sign-up', SIGN_UPS_PER_MINUTE, 60);
-  const passwordGuess = guessLimit(market, 'password');
-  // Counted apart, so that a member whom someone has locked out can still get in with the operator's code.
-  const codeGuess = guessLimit(market, 'code');
+  const signInGuess = accountGuessLimit(market, 'WRONG_CREDENTIALS');
+  const deletionGuess = accountGuessLimit(market, 'WRONG_PASSWORD');
+  const codeGuess = accountGuessLimit(market, 'WRONG_CODE');
 
   api.route({
     ...signUpRoute,
@@ -34,7 +48,7 @@ export const signInRoutes: Routes = (api, market) => {
   });
   api.route({
     ...signInRoute,
-    handler: ({ body, ip }) => passwordGuess(body.email, ip, () => signIn(market, body)),
+    handler: ({ body, ip }) => signInGuess(body.email, ip, () => signIn(market, body)),
   });
   api.route({
     ...signOutRoute,
@@ -52,7 +66,7 @@ export const signInRoutes: Routes = (api, market) => {
     ...deleteAccountRoute,
     handler: async (request) => {
       const member = memberOf(request);
-      await passwordGuess(member.email, request.ip, () => deleteAccount(market, member, request.body.password));
+      await deletionGuess(member.email, request.ip, () => deleteAccount(market, member, request.body.password));
       return { ok: true } as const;
     },
   });

@@ -29,6 +29,8 @@ const COLUMNS: Columns<z.output<typeof storeRecord>> = {
   'Payout IBAN': (store) => store.payoutIban && formatIban(store.payoutIban),
 };
 
+const nameArgument = argumentOf(storeName, `Give a name of 1 to ${storeName.maxLength} characters.`);
+
 interface TermOptions {
   shippingFee?: Kurus;
   freeShippingFrom?: Kurus;
@@ -54,7 +56,7 @@ export const storeCommands: Commands = (program, io) => {
 
   withTermOptions(stores.command('create'))
     .description('create a store, pending until it is approved')
-    .argument('<name>', "the store's name", argumentOf(storeName))
+    .argument('<name>', "the store's name", nameArgument)
     .action(async (name: string, options: TermOptions) =>
       show(await createStore(await io.market(), name, termsOf(options))),
     );
@@ -73,7 +75,7 @@ export const storeCommands: Commands = (program, io) => {
   withTermOptions(stores.command('set'))
     .description("change a store's name, shipping terms or IBAN")
     .argument('<name>', "the store's name")
-    .option('--name <name>', 'a new name', argumentOf(storeName))
+    .option('--name <name>', 'a new name', nameArgument)
     .action(async (name: string, options: TermOptions & { name?: string }, command: Command) => {
       if (Object.keys(options).length === 0) command.error('Say what to change. --help lists the options.');
       show(await changeStore((await io.market()).db, name, { ...termsOf(options), name: options.name }));

@@ -1,4 +1,4 @@
-import { supportReplyForm, supportStatus, type SupportStatus } from '@toptan/contract/support';
+import { MAX_MESSAGE_LENGTH, supportReplyForm, supportStatus, type SupportStatus } from '@toptan/contract/support';
 import { Option } from 'commander';
 import { wholeNumberArgument } from '../cli/arguments';
 import { report, type Commands, type OperatorConsole } from '../cli/console';
@@ -56,7 +56,11 @@ export const supportCommands: Commands = (program, io) => {
     .command('reply')
     .description('answer a request')
     .argument('<id>', "the request's id", wholeNumberArgument)
-    .argument('<text>', 'the answer, in quotes', argumentOf(supportReplyForm.shape.text))
+    .argument(
+      '<text>',
+      'the answer, in quotes',
+      argumentOf(supportReplyForm.shape.text, `Write 1 to ${MAX_MESSAGE_LENGTH} characters.`),
+    )
     .action(async (id: number, text: string) =>
       reportThread(io, await addMessage(await io.market(), id, 'staff', text)),
     );

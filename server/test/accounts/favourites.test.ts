@@ -1,3 +1,4 @@
+import { MAX_FAVOURITES } from '@toptan/contract/favourites';
 import { expect, it } from 'vitest';
 import { addMember, addProduct, addStore } from '../support/seed';
 import { startServer } from '../support/server';
@@ -53,4 +54,19 @@ it('leaves out a favourite for as long as it is off sale', async () => {
 
   await server.db.updateTable('products').set({ active: 1 }).execute();
   expect((await member.get('/favourites')).body.total).toBe(1);
+});
+
+it('refuses a new favourite past the limit, but not one that is there already', async () => {
+  const { server, store, member } = await withStore();
+  const { id: extra, variants, ...columns } = await addProduct(server, store);
+  const kept = await server.db
+    .insertInto('products')
+    .values(Array(MAX_FAVOURITES).fill(columns))
+    .returning('id')
+    .execute();
+  const rows = kept.map(({ id }) => ({ userId: member.id, productId: id, createdAt: 0 }));
+  await server.db.insertInto('favourites').values(rows).execute();
+
+  expect((await member.put(`/favourites/${extra}`)).body.code).toBe('TOO_MANY_FAVOURITES');
+  expect((await member.put(`/favourites/${kept[0].id}`)).status).toBe(200);
 });

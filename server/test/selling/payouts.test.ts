@@ -155,3 +155,13 @@ it('is caught by the audit when it no longer adds up', async () => {
     `Shipment ${shipment} is in a payout that it doesn't belong in`,
   ]);
 });
+
+it('splits more than 2,000 shipments over several payouts, and loses none', async () => {
+  const { server, deliver, generate } = await withSales();
+  await deliver(1000);
+  const { id, ...shipment } = await server.db.selectFrom('shipments').selectAll().executeTakeFirstOrThrow();
+  for (const copies of [1000, 1000])
+    await server.db.insertInto('shipments').values(Array(copies).fill(shipment)).execute();
+
+  expect(await generate()).toMatchObject([{ net: 2000 * 900 }, { net: 900 }]);
+});

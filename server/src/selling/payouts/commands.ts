@@ -33,7 +33,11 @@ export const payoutCommands: Commands = (program, io) => {
     .command('generate')
     .description('schedule payouts for delivered shipments that are in none yet')
     .option('--store <name>', 'only for one store')
-    .option('--until <day>', 'only what was delivered up to this day, as 2027-01-31', argumentOf(day))
+    .option(
+      '--until <day>',
+      'only what was delivered up to this day, as 2027-01-31',
+      argumentOf(day, 'Give a day such as 2027-01-31.'),
+    )
     .action(async ({ store, until }: { store?: string; until?: string }) => {
       const market = await io.market();
       const storeId = await storeIdOf(market.db, store);
