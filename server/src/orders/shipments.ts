@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { Db } from '../db/connect';
+import { readPage, type Page } from '../db/paging';
 import type { Marketplace } from '../marketplace';
 import { found, Refusal } from '../refusal';
 import { moveShipments } from './moves';
@@ -64,3 +66,17 @@ export async function holdShipment({ db }: Marketplace, id: number, held: boolea
   if (shipment.payoutId === null) throw wrongState(shipment, 'held');
   throw new Refusal('WRONG_STATE', `This shipment is already in payout ${shipment.payoutId}. It can still be refunded`);
 }
+
+type HeldShipment = Pick<ShipmentRow, 'id' | 'total'> & { number: string; storeName: string };
+
+export const listHeldShipments = (db: Db, page?: number): Promise<Page<HeldShipment>> =>
+  readPage(
+    db
+      .selectFrom('shipments')
+      .innerJoin('orders', 'orders.id', 'shipments.orderId')
+      .innerJoin('stores', 'stores.id', 'shipments.storeId')
+      .select(['shipments.id', 'number', 'stores.name as storeName', 'shipments.total'])
+      .where('held', '=', sql.lit(1))
+      .orderBy('shipments.id'),
+    page,
+  );

@@ -2,9 +2,9 @@ import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promis
 import { DAY } from '@toptan/contract/calendar';
 import type { Marketplace } from '../marketplace';
 import { followUpCardAttempts } from '../payments/cards';
-import { cancelIfUnpaid } from './cancelling';
 import { moveShipments } from './moves';
 import { eraseFinishedAddresses } from './ownership';
+import { cancelUnpaidOrders } from './unpaid';
 
 const PAUSE_MS = 15_000;
 const BATCH = 200;
@@ -18,16 +18,12 @@ const releaseExpired: Job = async (market) => {
   const expired = await market.db
     .selectFrom('stockHolds')
     .leftJoin('cardAttempts', 'cardAttempts.orderId', 'stockHolds.orderId')
-    .select('stockHolds.orderId')
+    .select('stockHolds.orderId as id')
     .where('expiresAt', '<=', market.now())
     .where('cardAttempts.orderId', 'is', null)
     .limit(BATCH)
     .execute();
-  for (const { orderId } of expired) {
-    await cancelIfUnpaid(market, orderId, 'expiry');
-    await breathe();
-  }
-  return expired.length;
+  return (await cancelUnpaidOrders(market, expired, 'expiry')).length;
 };
 
 const deliverOverdue: Job = async ({ db, now }) => {

@@ -1,8 +1,7 @@
 import type { Db } from '../db/connect';
-import { countOf } from '../db/paging';
-import { sql } from 'kysely';
 import { listRefundsOwed } from '../payments/refunds';
 import { listAwaitedTransfers } from '../payments/transfers';
+import { listHeldShipments } from './shipments';
 
 /** How much waits for the operator. */
 export async function countMoneyWaiting(
@@ -11,6 +10,6 @@ export async function countMoneyWaiting(
   return {
     transfers: (await listAwaitedTransfers(db)).total,
     refunds: (await listRefundsOwed(db)).total,
-    heldShipments: await countOf(db.selectFrom('shipments').where('held', '=', sql.lit(1))),
+    heldShipments: (await listHeldShipments(db)).total,
   };
 }

@@ -7,7 +7,7 @@ import { z } from 'zod';
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 
 /** `10`, `7,5` or `%7.5`, in hundredths of a percent. */
-const percentage = z
+export const percentage = z
   .string()
   .transform((text) => readLira(text.replace('%', '')))
   .transform((reading) => (reading.kind === 'amount' ? reading.kurus : -1))

@@ -1,10 +1,10 @@
 import { formatLira, type Kurus } from '@toptan/contract/money';
-import type { Order } from '@toptan/contract/order';
+import type { PaymentState } from '@toptan/contract/order';
 import type { Db } from '../db/connect';
 import { readPage, type Page } from '../db/paging';
 import type { Marketplace } from '../marketplace';
+import { findOrder } from '../orders/access';
 import { withLockedOrder } from '../orders/locking';
-import { readOrder } from '../orders/reading';
 import { found, Refusal } from '../refusal';
 import { tidyCode } from '../tokens';
 import { receivedFor } from './ledger';
@@ -39,6 +39,14 @@ export const listAwaitedTransfers = (db: Db, page?: number): Promise<Page<Awaite
     page,
   );
 
+export interface TransferOutcome {
+  number: string;
+  paymentState: PaymentState;
+  amountDue: Kurus;
+  /** As much of this transfer as must go back. */
+  owedBack: Kurus;
+}
+
 /**
  * Records a transfer seen on the bank statement. A second one for the same order needs `another`,
  * since entering one transfer twice would have the marketplace refund money that it never had.
@@ -48,20 +56,22 @@ export async function confirmTransfer(
   reference: string,
   amount: Kurus,
   another = false,
-): Promise<Order> {
+): Promise<TransferOutcome> {
   if (amount <= 0) throw new Refusal('INVALID_REQUEST', 'The amount must be more than 0');
   const sought = market.db.selectFrom('orders').select('id').where('reference', '=', tidyCode(reference));
   const { id } = found(
     await sought.where('paymentMethod', '=', 'transfer').executeTakeFirst(),
     `transfer reference: ${reference}`,
   );
-  await withLockedOrder(market.db, id, async (trx, order) => {
+  return withLockedOrder(market.db, id, async (trx, order) => {
     const earlier = await receivedFor(trx, id);
     if (earlier > 0 && !another) {
       const recorded = `${formatLira(earlier, 'en')} is already recorded for this reference`;
       throw new Refusal('WRONG_STATE', `${recorded}. If this is a further transfer, add --another`);
     }
     await receiveMoney(trx, order, amount, market.now());
+    const { number, paymentState } = found(await findOrder(trx, id), 'order');
+    const wasDue = order.paymentState === 'pending' ? order.total - earlier : 0;
+    return { number, paymentState, amountDue: Math.max(wasDue - amount, 0), owedBack: Math.max(amount - wasDue, 0) };
   });
-  return readOrder(market, id);
 }
