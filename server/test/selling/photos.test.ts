@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import { MAX_PHOTO_BYTES } from '@toptan/contract/listing';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
@@ -50,6 +51,13 @@ it('takes a file of the stated size, and refuses one byte more', async () => {
     body: { code: 'TOO_LARGE', message: 'A photo is at most 12 MB' },
   });
   expect((await upload(await padded(MAX_PHOTO_BYTES))).status).toBe(200);
+});
+
+it('refuses an upload that announces too large a size, without waiting for it', async () => {
+  const { seller, id } = await withProduct();
+  const [, headers] = await multipartOf();
+  const announced = { ...headers, 'content-length': String(2 * MAX_PHOTO_BYTES) };
+  expect((await seller.post(`/products/${id}/photos`, new PassThrough(), announced)).status).toBe(413);
 });
 
 it('refuses anything but a whole form with one file', async () => {
