@@ -3,7 +3,7 @@ import { findStoreByName, insertStore } from '../catalogue/stores';
 import type { Db } from '../db/connect';
 import type { Marketplace } from '../marketplace';
 import { changeFor, changesNothing, type Baseline, type Change, type Defaults } from './changes';
-import { checkLine, quoted, type Fault } from './faults';
+import { checkLine, FaultyList, quoted, type Fault } from './faults';
 import type { ListedProduct } from './listed';
 import { ProductFinder } from './product-finder';
 import { lockOutOtherImports, readStored, writeChanges } from './queries';
@@ -60,7 +60,7 @@ export class CatalogueImport {
     private readonly market: Marketplace,
     private readonly products: ListedProduct[],
     private readonly options: Defaults & { createStores?: boolean },
-    readonly faults: Fault[] = [],
+    private readonly faults: Fault[] = [],
   ) {}
 
   /** Finds the stores and the products that exist already. */
@@ -77,15 +77,17 @@ export class CatalogueImport {
     await this.find(this.market.db, this.products);
   }
 
-  /** Works out what would change, and writes nothing. */
+  /** Works out what would change, and writes nothing. Throws if any line has a fault. */
   async check(): Promise<Tally> {
     const tally = emptyTally(this.missingStores);
+    this.pending = [];
     for (const batch of inBatches(this.products)) {
       for (const change of await this.changesFor(this.market.db, batch)) {
         count(tally, change);
         this.pending.push(change.listed);
       }
     }
+    this.refuseFaults();
     return tally;
   }
 
@@ -99,6 +101,7 @@ export class CatalogueImport {
         await lockOutOtherImports(trx, engine);
         await this.find(trx, batch);
         const changes = await this.changesFor(trx, batch, engine === 'postgres');
+        this.refuseFaults('The catalogue changed meanwhile, and the import stopped part way. Run it again.');
         for (const change of changes) count(tally, change);
         await writeChanges(trx, changes, this.finder.storeIds, now());
         for (const { listed, id } of changes) this.finder.claim(listed, id);
@@ -107,6 +110,10 @@ export class CatalogueImport {
       if (engine === 'sqlite') await sleep(PAUSE_MS);
     }
     return tally;
+  }
+
+  private refuseFaults(outcome?: string): void {
+    if (this.faults.length > 0) throw new FaultyList(this.faults, outcome);
   }
 
   private async createStores(): Promise<string[]> {

@@ -27,7 +27,7 @@ const decimalArgument = (name: string): DecimalMark =>
 
 function columnArgument(typed: string, chosen: ChosenHeadings = {}): ChosenHeadings {
   const column = given(
-    COLUMNS.find((name) => new RegExp(`^${name}=.`).test(typed)),
+    COLUMNS.find((name) => typed.startsWith(`${name}=`)),
     `Give NAME=HEADING, where NAME is one of ${COLUMNS.join(', ')}.`,
   );
   return { ...chosen, [column]: typed.slice(column.length + 1) };

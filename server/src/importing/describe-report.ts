@@ -1,4 +1,4 @@
-import { describeLines } from './faults';
+import { describeLines, firstFew } from './faults';
 import type { ImportReport } from './import-file';
 
 const figure = (count: number): string => count.toLocaleString('en');
@@ -11,7 +11,7 @@ export function describeReport(report: ImportReport): string {
     `Products: ${figure(report.productsAdded)} added, ${figure(report.productsUpdated)} updated, ` +
       `${figure(report.productsUnchanged)} unchanged`,
     `Variants: ${figure(report.variantsAdded)} added, ${figure(report.variantsUpdated)} updated`,
-    storesCreated.length > 0 && `Stores created (${storesCreated.length}): ${storesCreated.join(', ')}`,
+    storesCreated.length > 0 && `Stores created: ${firstFew(storesCreated)}`,
     brandsFilled > 0 && `Brands filled in from titles: ${figure(brandsFilled)}`,
     variantsWithoutStock > 0 &&
       `New variants that are sold out for want of a stock figure: ${figure(variantsWithoutStock)}`,

@@ -25,13 +25,13 @@ const QUOTED_LENGTH = 60;
 export const quoted = (text: string): string =>
   `"${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}"`;
 
-const LINES_SHOWN = 8;
+const FEW = 8;
 const CAUSES_SHOWN = 50;
 
-export function describeLines(lines: number[]): string {
-  const more = lines.length > LINES_SHOWN ? ` and ${lines.length - LINES_SHOWN} more` : '';
-  return `${lines.length === 1 ? 'Line' : 'Lines'} ${lines.slice(0, LINES_SHOWN).join(', ')}${more}`;
-}
+export const firstFew = (items: (string | number)[]): string =>
+  items.slice(0, FEW).join(', ') + (items.length > FEW ? ` and ${items.length - FEW} more` : '');
+
+export const describeLines = (lines: number[]): string => `${lines.length === 1 ? 'Line' : 'Lines'} ${firstFew(lines)}`;
 
 /** Lines with the same cause are told together, so that one fault made 5,000 times doesn't bury the rest. */
 function describeFaults(faults: Fault[]): string {
@@ -40,15 +40,15 @@ function describeFaults(faults: Fault[]): string {
     .slice(0, CAUSES_SHOWN)
     .map(([cause, alike]) => `${describeLines(alike.map((fault) => fault.line))}: ${cause}`);
   if (causes.length > CAUSES_SHOWN) told.push(`… and ${causes.length - CAUSES_SHOWN} more. --json lists them all.`);
-  return [...told, 'Nothing was imported.'].join('\n');
+  return told.join('\n');
 }
 
 export class FaultyList extends Error {
   readonly faults: Fault[];
 
-  constructor(faults: Fault[]) {
+  constructor(faults: Fault[], outcome = 'Nothing was imported.') {
     const inOrder = faults.toSorted((a, b) => a.line - b.line);
-    super(describeFaults(inOrder));
+    super(`${describeFaults(inOrder)}\n${outcome}`);
     this.faults = inOrder;
   }
 }

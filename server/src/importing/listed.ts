@@ -36,7 +36,15 @@ export interface ListedProduct extends ListedDetails {
 
 export const DEFAULT_OPTION = 'Adet';
 
-/** Ignores letter case and spacing. Unlike `nameKey` it keeps accents, since a masa is not a maşa. */
-export const identityKey = (text: string): string => text.replace(/[İIı]/g, 'i').toLowerCase().replace(/\s+/g, ' ');
+/** Ignores letter case, spacing and the kind of apostrophe or dash. It keeps accents, since a masa is not a maşa. */
+export const identityKey = (text: string): string =>
+  text
+    .normalize()
+    .replace(/[İIı]/g, 'i')
+    .toLowerCase()
+    .replace(/[‘’`´]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—]/g, '-')
+    .replace(/\s+/g, ' ');
 
 export const optionKey = (label: string | undefined): string => identityKey(label || DEFAULT_OPTION);

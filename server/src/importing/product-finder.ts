@@ -2,21 +2,23 @@ import type { Db } from '../db/connect';
 import { BadLine, quoted } from './faults';
 import { addTo } from './group-by';
 import { identityKey, type ListedProduct } from './listed';
+import { storedProducts } from './queries';
 
-interface Known {
-  id: number;
-  sku: string | null;
-}
-
-const PAGE = 20_000;
+const FEW_STORES = 20;
 
 const keyIn = (storeId: number | undefined, name: string): string => `${storeId} ${identityKey(name)}`;
-const withoutLeadingZeros = (sku: string): string => sku.replace(/^0+/, '');
+
+/** A spreadsheet takes the sku 01250 for a number, and may write it back as 1250, 1.250 or 1 250,00. */
+const asNumber = (sku: string): string => sku.replace(/[.,]00$|^0+|(?<=\d)[.,\s](?=\d{3})/g, '');
+
+const withSku = (name: string, sku: string | null): string => (sku ? `${name}\n${asNumber(sku)}` : name);
 
 /** Tells which stored product a listed one is. */
 export class ProductFinder {
-  private readonly bySku = new Map<string, Known>();
-  private readonly byTitle = new Map<string, Known[]>();
+  private readonly bySku = new Map<string, number>();
+  private readonly byTitle = new Map<string, number[]>();
+  /** By title and the sku as a number, or by title alone for a product without a sku. */
+  private readonly byTitleAndSku = new Map<string, number[]>();
   /** Each stored product is at most one listed product. */
   private readonly claimed = new Set<number>();
   private readonly found = new Map<ListedProduct, number>();
@@ -27,21 +29,17 @@ export class ProductFinder {
 
   /** Learns the products added since the last call, such as by another import. */
   async catchUp(db: Db): Promise<void> {
-    const ours = new Set(this.storeIds.values());
-    for (let more = ours.size > 0; more;) {
-      const rows = await db
-        .selectFrom('products')
-        .select(['id', 'storeId', 'sku', 'title'])
-        .where('id', '>', this.lastSeenId)
-        .orderBy('id')
-        .limit(PAGE)
-        .execute();
-      for (const { id, storeId, sku, title } of rows.filter((row) => ours.has(row.storeId))) {
-        if (sku) this.bySku.set(keyIn(storeId, sku), { id, sku });
-        addTo(this.byTitle, keyIn(storeId, title), { id, sku });
+    const storeIds = [...this.storeIds.values()];
+    if (storeIds.length === 0) return;
+    // Naming a few stores spares reading the others' products; naming thousands in every batch would cost more.
+    for await (const page of storedProducts(db, this.lastSeenId, storeIds.length > FEW_STORES ? undefined : storeIds)) {
+      for (const { id, storeId, sku, title } of page) {
+        const name = keyIn(storeId, title);
+        if (sku) this.bySku.set(keyIn(storeId, sku), id);
+        addTo(this.byTitle, name, id);
+        addTo(this.byTitleAndSku, withSku(name, sku), id);
+        this.lastSeenId = id;
       }
-      this.lastSeenId = rows.at(-1)?.id ?? this.lastSeenId;
-      more = rows.length === PAGE;
     }
   }
 
@@ -57,7 +55,7 @@ export class ProductFinder {
 
   findBySku(product: ListedProduct): void {
     if (product.sku && !this.found.has(product)) {
-      this.claim(product, this.bySku.get(keyIn(this.storeIds.get(product.store), product.sku))?.id);
+      this.claim(product, this.bySku.get(keyIn(this.storeIds.get(product.store), product.sku)));
     }
   }
 
@@ -65,16 +63,12 @@ export class ProductFinder {
   findByTitle(product: ListedProduct): void {
     const { store, sku, title } = product;
     if (title === undefined || this.found.has(product)) return;
-    const namesakes = this.byTitle.get(keyIn(this.storeIds.get(store), title)) ?? [];
-    const free = namesakes.filter((known) => !this.claimed.has(known.id));
-    const unnumbered = free.filter((known) => known.sku === null);
-    if (sku) {
-      // A spreadsheet turns 00123 into 123.
-      const same = free.find((known) => known.sku && withoutLeadingZeros(known.sku) === withoutLeadingZeros(sku));
-      return this.claim(product, (same ?? unnumbered[0])?.id);
-    }
-    const likely = unnumbered.length > 0 ? unnumbered : free;
+    const name = keyIn(this.storeIds.get(store), title);
+    const free = (ids: number[] = []): number[] => ids.filter((id) => !this.claimed.has(id));
+    const unnumbered = free(this.byTitleAndSku.get(name));
+    if (sku) return this.claim(product, free(this.byTitleAndSku.get(withSku(name, sku)))[0] ?? unnumbered[0]);
+    const likely = unnumbered.length > 0 ? unnumbered : free(this.byTitle.get(name));
     if (likely.length > 1) throw new BadLine(`the store has ${likely.length} products ${quoted(title)}. Add the sku`);
-    this.claim(product, likely[0]?.id);
+    this.claim(product, likely[0]);
   }
 }

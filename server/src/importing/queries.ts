@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import type { ProductsTable } from '../catalogue/tables';
 import type { Db, Engine } from '../db/connect';
 import { PRODUCT_COLUMNS, VARIANT_COLUMNS, type Change, type StoredProduct } from './changes';
 import { groupBy } from './group-by';
@@ -8,6 +9,21 @@ const IMPORT_LOCK = 7_081_996;
 /** Makes other imports wait until the transaction ends. On SQLite every write transaction does so anyway. */
 export async function lockOutOtherImports(trx: Db, engine: Engine): Promise<void> {
   if (engine === 'postgres') await sql`select pg_advisory_xact_lock(${IMPORT_LOCK})`.execute(trx);
+}
+
+const PAGE = 20_000;
+
+type NamedProduct = Pick<Selectable<ProductsTable>, 'id' | 'storeId' | 'sku' | 'title' | 'brand'>;
+
+/** The products after an id, a page at a time: of some stores, or of all. */
+export async function* storedProducts(db: Db, afterId = 0, storeIds?: number[]): AsyncGenerator<NamedProduct[]> {
+  const all = db.selectFrom('products').select(['id', 'storeId', 'sku', 'title', 'brand']).orderBy('id').limit(PAGE);
+  const query = storeIds ? all.where('storeId', 'in', storeIds) : all;
+  for (let lastId: number | undefined = afterId; lastId !== undefined;) {
+    const page: NamedProduct[] = await query.where('id', '>', lastId).execute();
+    yield page;
+    lastId = page[PAGE - 1]?.id;
+  }
 }
 
 /** With `lock`, PostgreSQL holds the rows until the transaction ends, taken in id order as checkouts take them. */

@@ -26,7 +26,7 @@ const HEADINGS = {
 export type Column = keyof typeof HEADINGS;
 export const COLUMNS = Object.keys(HEADINGS) as Column[];
 
-/** Headings that the operator names with `--column`. */
+/** Headings that the operator names with `--column`. An empty one leaves the column unread. */
 export type ChosenHeadings = Partial<Record<Column, string>>;
 
 export const HEADER_WITHIN_ROWS = 50;
@@ -49,6 +49,7 @@ function candidates(cells: Cell[], chosen: ChosenHeadings): Map<Column, number[]
   const keys = cells.map((cell) => (taken.includes(lettersOf(cell)) ? '' : headingKey(cell)));
   const placesOf = (column: Column): number[] | undefined => {
     const heading = chosen[column];
+    if (heading === '') return [];
     if (heading) return cells.flatMap((cell, place) => (lettersOf(cell) === lettersOf(heading) ? [place] : []));
     const ranks = KEYS.get(column)?.map((rank) => keys.flatMap((key, place) => (rank.includes(key) ? [place] : [])));
     return ranks?.find((places) => places.length > 0);
@@ -90,7 +91,11 @@ export function findHeader(rows: SheetRow[], chosen: ChosenHeadings): Header {
     places[column] = found[0];
   }
   const filled = row.cells.flatMap((cell, place) => (isBlank(cell) ? [] : [place]));
-  const needed = [places.sku === undefined ? 'title' : 'sku', 'price', ...Object.keys(chosen)] as Column[];
+  const needed = [
+    places.sku === undefined ? 'title' : 'sku',
+    'price',
+    ...COLUMNS.filter((column) => chosen[column]),
+  ] as const;
   const missing = needed.find((column) => places[column] === undefined);
   if (missing) refuse(`there is no ${missing} column among ${filled.map(headingAt).map(quoted).join(', ')}`, missing);
 

@@ -14,8 +14,9 @@ export function decimalMarkOf(prices: (Cell | undefined)[]): DecimalMark | undef
 
 /** A number in hundredths, or undefined if it is no number or is finer than that. */
 function readHundredths(name: string, cell: string | number, decimalMark?: DecimalMark): number | undefined {
-  // A workbook's number has no spelling to be in doubt about, and four decimals can't be taken for a thousand.
-  const reading = readLira(typeof cell === 'number' ? cell.toFixed(4) : cell);
+  // A number with no spelling to be in doubt about gets four decimals, which can't be taken for a thousand.
+  const isPlain = typeof cell === 'number' || /^\d([.,]\d+)?E\+\d\d$/i.test(cell);
+  const reading = readLira(isPlain ? Number(String(cell).replace(',', '.')).toFixed(4) : cell);
   if (reading.kind !== 'ambiguous') return reading.kind === 'amount' ? reading.kurus : undefined;
   if (decimalMark === undefined) {
     throw new BadLine(

@@ -1,12 +1,12 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { nameKey } from '@toptan/contract/text';
-import { BadLine, checkLine, type Fault } from '../faults';
+import { BadLine, checkLine, FaultyList, type Fault } from '../faults';
 import type { ListedRow } from '../listed';
 import { findHeader, type ChosenHeadings, type Header } from './columns';
 import { decimalMarkOf, type DecimalMark } from './numbers';
 import { readRow } from './row';
-import { isBlank, MAX_FILE_BYTES, type Sheet, type SheetRow } from './sheet';
+import { isBlank, MAX_COLUMNS, MAX_FILE_BYTES, type Sheet, type SheetRow } from './sheet';
 import { readTextFile } from './text-file';
 import { readWorkbook } from './workbook';
 
@@ -64,6 +64,8 @@ function refuseShiftedCells({ cells }: SheetRow, header: Header, separator: stri
 /** Reads a CSV file or a workbook. What is wrong with the whole file is thrown; with single lines, returned. */
 export async function readPriceList(file: string, options: ReadingOptions): Promise<PriceList> {
   const { rows, separator } = await readSheet(file, options);
+  const tooWide = rows.find((row) => row.cells.length > MAX_COLUMNS);
+  if (tooWide) throw new FaultyList([{ line: tooWide.line, cause: `the row has over ${MAX_COLUMNS} cells` }]);
   const filled = rows.filter((row) => !row.cells.every(isBlank));
   if (filled.length === 0) throw new Error('The file is empty.');
   const header = findHeader(filled, options.column ?? {});

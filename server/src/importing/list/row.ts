@@ -12,9 +12,11 @@ const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|YOK|BAŞV!|DEĞER!|AD\?|SAYI(\/0)?!|BOŞ!|ERROR.*|#{2,})$/;
 /** Turkish letters that some program has read in the wrong encoding and saved again. */
 const GARBLED = /\uFFFD|Ã[§¶¼‡–œ]|Ä[±°Ÿž]|Å[Ÿž]|[a-z][ýþð][a-z]/;
+const CONTROL = /(?![\t\r\n])\p{Cc}/u;
+const MAX_CELL_LENGTH = 5000;
 const NOTHING = /^([-–—]+|n\/a|null)$/i;
 /** A spreadsheet keeps a code as text with a leading apostrophe, or as the formula ="0123". */
-const KEPT_AS_TEXT = /^'(?=\d)|^="|(?<=^=".*)"$/g;
+const KEPT_AS_TEXT = /^'(\d.*)|^="(.*)"$/;
 const EXPONENT = /^\d([.,]\d+)?E\+\d+$|^\d[.,]\d+E\d\d$/i;
 const LIRA = /^(TL|TRY|TRL|₺|Türk Lirası)$/i;
 
@@ -26,9 +28,10 @@ function valueOf(column: Column, { cells }: SheetRow, { places }: Header): strin
   if (cell instanceof Date)
     throw new BadLine(`the spreadsheet has turned the ${column} into a date. Format it as text`);
   const text = String(cell)
-    .replace(/[\u200B\uFEFF]/g, '')
-    .trim()
-    .normalize();
+    .replace(/^\u200B+|\u200B$/g, '')
+    .trim();
+  if (text.length > MAX_CELL_LENGTH) throw new BadLine(`the ${column} is over ${MAX_CELL_LENGTH} characters long`);
+  if (CONTROL.test(text)) throw new BadLine(`the ${column} holds an invisible control character`);
   if (FORMULA_ERROR.test(text)) throw new BadLine(`the ${column} is the spreadsheet error ${text}`);
   if (GARBLED.test(text)) throw new BadLine(`the ${column} ${quoted(text)} has letters garbled by a wrong encoding`);
   return text === '' || NOTHING.test(text) ? undefined : text;
@@ -46,12 +49,13 @@ function checked<Value>(name: string, rule: z.ZodType<Value>, value: Value | und
 
 function readCode(name: string, cell: string | number | undefined): string | undefined {
   if (cell === undefined) return undefined;
-  const code = String(cell).replace(KEPT_AS_TEXT, '');
+  const code = String(cell).replace(KEPT_AS_TEXT, '$1$2');
   // A spreadsheet keeps 15 digits of a number, and puts zeros for the rest.
   if (EXPONENT.test(code) || (typeof cell === 'number' && cell >= 1e15)) {
     throw new BadLine(`a spreadsheet has cut the ${name} to ${code}. Format the column as text and enter it again`);
   }
-  return code || undefined;
+  // Data tools write the whole number 1001 as 1001.0.
+  return code.replace(/^(\d+)\.0$/, '$1') || undefined;
 }
 
 /** 8 690504 012345, 8.690.504.012.345 and 8690504012345,00 are a spreadsheet's ways to show one barcode. */
@@ -70,7 +74,7 @@ function readCategory(name: string | undefined): CategoryId | undefined {
 export function readRow(row: SheetRow, header: Header, decimalMark?: DecimalMark): ListedRow {
   const value = (column: Column): string | number | undefined => valueOf(column, row, header);
   const text = (column: Column): string | undefined => value(column)?.toString();
-  const oneLine = (column: Column): string | undefined => text(column)?.replace(/ *[\r\n\t]\s*/g, ' ');
+  const oneLine = (column: Column): string | undefined => text(column)?.replace(/ ?[\r\n\t]\s*/g, ' ');
   const count = (column: Column, rule: z.ZodType<number>): number | undefined => {
     const cell = value(column);
     return cell === undefined ? undefined : checked(column, rule, readCount(column, cell, decimalMark));
@@ -93,7 +97,8 @@ export function readRow(row: SheetRow, header: Header, decimalMark?: DecimalMark
     description: checked('description', listingFields.description, text('description')?.replace(/\r\n?/g, '\n')),
     dispatchDays: count('dispatch_days', listingFields.dispatchDays),
     photos: text('photos')
-      ?.split(/\s*(?:[|;\r\n]|(?<=\.[a-z]{3,4}),)\s*/i)
+      ?.split(/[|;\r\n]|(?<=\.[a-z]{3,4}),/i)
+      .map((name) => name.trim())
       .filter(Boolean),
     optionLabel: checked('option', listingFields.optionLabel, option || undefined),
     price: kurus,

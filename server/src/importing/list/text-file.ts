@@ -1,7 +1,7 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { FaultyList } from '../faults';
 import { HEADER_WITHIN_ROWS, likeliestHeader, type ChosenHeadings } from './columns';
-import { refuseTooManyRows, type Sheet, type SheetRow } from './sheet';
+import { MAX_CELLS, MAX_ROWS, refuseOver, type Sheet, type SheetRow } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const LINE_BREAK = /\r\n|\n|\r/g;
@@ -22,9 +22,10 @@ function decode(bytes: Buffer, encoding: string): string {
   }
 }
 
-function countLineBreaks(text: string): number {
+/** Counts without building the list of matches, and no further than any limit needs. */
+function countOf(pattern: RegExp, text: string): number {
   let count = 0;
-  while (LINE_BREAK.test(text)) count++;
+  for (pattern.lastIndex = 0; count <= MAX_CELLS && pattern.test(text);) count++;
   return count;
 }
 
@@ -32,7 +33,7 @@ function splitRows(text: string, delimiter: string, options: Options = {}): Shee
   let next = 1;
   return parse(text, { ...LENIENT, delimiter, ...options }).map((cells) => {
     const line = next;
-    next += cells.reduce((lines, cell) => lines + countLineBreaks(cell), 1);
+    next += cells.reduce((lines, cell) => lines + countOf(LINE_BREAK, cell), 1);
     return { line, cells };
   });
 }
@@ -49,8 +50,9 @@ function separatorOf(text: string, chosen: ChosenHeadings): string {
 
 export function readTextFile(bytes: Buffer, encoding: string, chosen: ChosenHeadings): Sheet {
   const text = decode(bytes, encoding);
-  refuseTooManyRows(countLineBreaks(text));
+  refuseOver(MAX_ROWS, countOf(LINE_BREAK, text), 'rows');
   const separator = separatorOf(text, chosen);
+  refuseOver(MAX_CELLS, countOf(new RegExp(`[${separator}]`, 'g'), text), 'cells');
   try {
     return { rows: splitRows(text, separator, { ltrim: true }), separator };
   } catch (error) {

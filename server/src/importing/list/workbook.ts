@@ -2,7 +2,7 @@ import { nameKey } from '@toptan/contract/text';
 import readWorkbookSheets from 'read-excel-file/node';
 import { quoted } from '../faults';
 import { likeliestHeader, type ChosenHeadings } from './columns';
-import { refuseTooManyRows, type Cell, type Sheet } from './sheet';
+import { MAX_ROWS, refuseOver, type Cell, type Sheet } from './sheet';
 
 type NamedSheet = Sheet & { name: string };
 
@@ -29,6 +29,6 @@ export async function readWorkbook(bytes: Buffer, name: string | undefined, chos
     throw new Error(`The workbook has no sheet ${quoted(name)}, only ${namesOf(sheets)}.`);
   }
   const rows = (lists[0] ?? sheets[0])?.rows ?? [];
-  refuseTooManyRows(rows.length);
+  refuseOver(MAX_ROWS, rows.length, 'rows');
   return { rows };
 }
