@@ -29,6 +29,7 @@ const config: ExpoConfig = {
   slug: 'toptan',
   scheme: 'toptan',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { en: { ios: PERMISSION_TEXTS.en }, tr: { ios: PERMISSION_TEXTS.tr } },
   ios: {
@@ -48,10 +49,27 @@ const config: ExpoConfig = {
         })),
     },
   },
-  android: { package: APP_ID, allowBackup: false },
-  web: { output: 'single' },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#09090B',
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 96,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#000000' },
+      },
+    ],
     'expo-font',
     'expo-image',
     'expo-notifications',

@@ -4,6 +4,7 @@ import { BackgroundWork } from '@/components/account/BackgroundWork';
 import { AppShell } from '@/components/navigation/AppShell';
 import { useStartUp } from '@/hooks/useStartUp';
 import '../global.css';
+import '@/lib/web-page';
 
 void SplashScreen.preventAutoHideAsync();
 

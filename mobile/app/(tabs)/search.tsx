@@ -1,8 +1,15 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { useNavigation } from 'expo-router';
+import type { BottomTabNavigationProp } from 'expo-router/js-tabs';
+import { useEffect, type ReactNode } from 'react';
+import { ProductBrowser } from '@/components/search/ProductBrowser';
+import { useSearchFocus } from '@/stores/search-focus';
 
 export default function SearchTab(): ReactNode {
-  const { t } = useTranslation();
-  return <ScreenFrame label="Toptan" title={t('common.tabs.search')} />;
+  const navigation = useNavigation<BottomTabNavigationProp<Record<string, undefined>>>();
+  // A tap on the tab that is already open brings the keyboard.
+  useEffect(
+    () => navigation.addListener('tabPress', () => useSearchFocus.setState({ wanted: navigation.isFocused() })),
+    [navigation],
+  );
+  return <ProductBrowser />;
 }

@@ -1,11 +1,13 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { isLongList, shortenList } from '@/lib/long-lists';
 
 export interface ListPage<Item> {
   items: Item[];
@@ -19,6 +21,8 @@ export interface PagedQuery<Page extends ListPage<{ id: number }>> {
   /** Each item once, even if it moved from one page to the next between two requests. */
   items: Page['items'];
   firstPage: Page | undefined;
+  /** Loads the start of the list again. */
+  refresh: () => Promise<unknown>;
 }
 
 interface PagedQueryOptions<Page> {
@@ -36,11 +40,14 @@ export function usePagedQuery<Page extends ListPage<{ id: number }>>({
   keepPrevious,
   ...options
 }: PagedQueryOptions<Page>): PagedQuery<Page> {
+  const client = useQueryClient();
   const query = useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: 1,
     getNextPageParam: ({ page, pageSize, total }: Page) => (page * pageSize < total ? page + 1 : undefined),
+    refetchOnWindowFocus: ({ state }) => !isLongList(state.data),
+    refetchOnReconnect: ({ state }) => !isLongList(state.data),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
   const pages = query.data?.pages;
@@ -48,5 +55,9 @@ export function usePagedQuery<Page extends ListPage<{ id: number }>>({
     () => [...new Map(pages?.flatMap((page) => page.items).map((item) => [item.id, item])).values()],
     [pages],
   );
-  return { query, items, firstPage: pages?.[0] };
+  function refresh(): Promise<unknown> {
+    shortenList(client, options.queryKey);
+    return query.refetch();
+  }
+  return { query, items, firstPage: pages?.[0], refresh };
 }

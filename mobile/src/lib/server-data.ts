@@ -1,22 +1,17 @@
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import { DAY, MINUTE } from '@toptan/contract/calendar';
 import { refusalIn } from '@/api/failure';
+import { firstPages, isLongList } from './long-lists';
 import { PRIVATE_SCOPE, privateKey } from './query-keys';
 import { savedAnswers } from './saved-answers';
 
 /** Raise it when an answer changes shape, and saved answers of the old shape are ignored. */
 const FORMAT_VERSION = '1';
-const SAVED_PAGES = 5;
-
-const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceof Object && 'pageParams' in data;
 
 function serialize(saved: PersistedQuery): string {
   const { data } = saved.state;
-  const kept = isPaged(data)
-    ? { pages: data.pages.slice(0, SAVED_PAGES), pageParams: data.pageParams.slice(0, SAVED_PAGES) }
-    : data;
-  return JSON.stringify({ ...saved, state: { ...saved.state, data: kept } });
+  return JSON.stringify({ ...saved, state: { ...saved.state, data: isLongList(data) ? firstPages(data) : data } });
 }
 
 const persister = experimental_createQueryPersister({

@@ -33,11 +33,13 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
         <AppText variant="small" numberOfLines={2} className="min-h-9 grow">
           {product.title}
         </AppText>
-        <AppText variant="price">{lira(product.price)}</AppText>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <AppText variant="price">{lira(product.price)}</AppText>
+          <RatingLine rating={product.rating} />
+        </View>
         <AppText variant="caption" tone="quiet" numberOfLines={1}>
           {product.storeName}
         </AppText>
-        <RatingLine rating={product.rating} />
       </View>
     </Pressable>
   );

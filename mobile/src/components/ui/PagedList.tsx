@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { isOfflineFailure } from '@/api/failure';
 import { RowBones } from '@/components/skeletons/RowBones';
 import { GUTTER } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ListPage, PagedQuery } from '@/hooks/usePagedQuery';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { FailureNotice } from './FailureNotice';
@@ -35,12 +36,20 @@ export interface PagedListProps<Item extends { id: number }> extends Pick<
 export function PagedList<Item extends { id: number }>(props: PagedListProps<Item>): ReactNode {
   const { list, empty, header, end, skeleton, nextPageSkeleton, itemInset = 0, ...flashList } = props;
   const { t } = useTranslation();
-  const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = list.query;
-  const refreshControl = usePullToRefresh(refetch);
+  const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = list.query;
+  const refreshControl = usePullToRefresh(list.refresh);
   const inset = { paddingHorizontal: itemInset };
 
+  // The end may come near while the list is busy or the phone offline, so the wish is kept until it can be met.
+  const [nearEndOf, setNearEndOf] = useState<Item[]>();
+  const online = useIsOnline();
+  const mayLoad = hasNextPage && !isFetching && (!error || (online && isOfflineFailure(error)));
+  useEffect(() => {
+    if (mayLoad && nearEndOf === list.items) void fetchNextPage();
+  }, [mayLoad, nearEndOf, list.items, fetchNextPage]);
+
   function footer(): ReactNode {
-    if (!data) return error ? <FailureSlate error={error} onRetry={refetch} /> : (skeleton ?? <RowBones />);
+    if (!data) return error ? <FailureSlate error={error} onRetry={list.refresh} /> : (skeleton ?? <RowBones />);
     if (list.items.length === 0) return empty;
     if (!hasNextPage) return end;
     if (!error || isFetching) return nextPageSkeleton ?? <RowBones rows={1} />;
@@ -56,15 +65,16 @@ export function PagedList<Item extends { id: number }>(props: PagedListProps<Ite
       ListHeaderComponent={
         <View style={inset}>
           {header}
-          {refreshFailed && <FailureNotice error={error} onRetry={refetch} className="mb-3" />}
+          {refreshFailed && <FailureNotice error={error} onRetry={list.refresh} className="mb-3" />}
         </View>
       }
       ListFooterComponent={<View style={inset}>{footer()}</View>}
-      onEndReached={() => hasNextPage && !isFetching && !error && void fetchNextPage()}
+      onEndReached={() => setNearEndOf(list.items)}
       onEndReachedThreshold={SCREENS_AHEAD}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingHorizontal: GUTTER - itemInset, paddingBottom: 2 * GUTTER }}
       {...flashList}
     />
