@@ -39,6 +39,9 @@ export const ROUTES = {
   'GET /health': anyone(at('/health')),
   'GET /openapi.json': anyone(at('/openapi.json')),
   'GET /categories': anyone(at('/categories')),
+  'GET /products': anyone(at('/products')),
+  'GET /products/facets': anyone(at('/products/facets')),
+  'GET /products/suggestions': anyone(at('/products/suggestions?q=tas')),
   'GET /products/:id': anyone(({ product }) => [`/products/${product.id}`]),
   'GET /stores/:id': anyone(({ store }) => [`/stores/${store.id}`]),
 

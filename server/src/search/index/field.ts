@@ -1,0 +1,60 @@
+import { RoaringBitmap32 } from 'roaring-wasm';
+import { endsPhrase, tokenize } from '../text/tokens';
+import { IntLists } from './int-lists';
+import { NO_WORD, type Vocabulary, type Word } from './vocabulary';
+
+// A stored token is its word's id, shifted to make room for two flags.
+/** Punctuation ends a phrase before this token. */
+export const AFTER_BREAK = 1;
+/** The unit of the number before it, like the M of `8 M` but not the second M of `M8 M10`. */
+export const AS_UNIT = 2;
+const FLAG_BITS = 2;
+
+export const wordIdOf = (token: number): number => token >> FLAG_BITS;
+
+/** Some texts of every product, both ways round: the products that have a word, and a product's words in order. */
+export class Field {
+  readonly tokens = new IntLists();
+  private readonly postings: (RoaringBitmap32 | undefined)[] = [];
+
+  constructor(private readonly vocabulary: Vocabulary) {}
+
+  /** The slots of the products that have any of the words. */
+  having(words: Word[]): RoaringBitmap32 {
+    return RoaringBitmap32.orMany(words.map((word) => this.postings[word.id]));
+  }
+
+  /** Replaces a product's texts. */
+  set(slot: number, texts: string[]): void {
+    const { words } = this.vocabulary;
+    for (const token of this.tokens.get(slot)) {
+      if (token === NO_WORD) continue;
+      words[wordIdOf(token)]!.uses--;
+      this.postings[wordIdOf(token)]!.delete(slot);
+    }
+    const stored: number[] = [];
+    for (const text of texts) this.encode(text, stored);
+    for (const token of stored) {
+      if (token === NO_WORD) continue;
+      words[wordIdOf(token)]!.uses++;
+      while (this.postings.length <= wordIdOf(token)) this.postings.push(undefined);
+      (this.postings[wordIdOf(token)] ??= new RoaringBitmap32()).add(slot);
+    }
+    this.tokens.set(slot, stored);
+  }
+
+  /** Appends a text's tokens to `stored`, and NO_WORD after them. */
+  private encode(text: string, stored: number[]): void {
+    const tokens = tokenize(text);
+    let afterNumber = false;
+    tokens.forEach(({ text, gap }, place) => {
+      const word = this.vocabulary.intern(text);
+      const next = tokens[place + 1];
+      const opensCode = gap !== '' && next?.gap === '' && /\d/.test(next.text);
+      const flags = (endsPhrase(gap) ? AFTER_BREAK : 0) | (word.isUnit && afterNumber && !opensCode ? AS_UNIT : 0);
+      stored.push((word.id << FLAG_BITS) | flags);
+      afterNumber = word.isNumber;
+    });
+    stored.push(NO_WORD);
+  }
+}

@@ -1,0 +1,142 @@
+import { meanRating, thumbnailPath } from '@toptan/contract/catalogue';
+import { CATEGORY_IDS, CATEGORY_NAMES } from '@toptan/contract/categories';
+import type { ProductSummary } from '@toptan/contract/search';
+import { RoaringBitmap32 } from 'roaring-wasm';
+import { photoNamesOf } from '../../catalogue/photo-names';
+import { Thesaurus } from '../query/thesaurus';
+import { Brands } from './brands';
+import { Field } from './field';
+import { IntLists, withRoom } from './int-lists';
+import type { ListedVariant, Listing } from './listings';
+import { Vocabulary } from './vocabulary';
+
+/** An offer is a variant as three integers in `SearchIndex.offers`, at these distances from its start. */
+export const PRICE = 0;
+export const IN_STOCK = 1;
+export const VARIANT_ID = 2;
+export const OFFER_SIZE = 3;
+
+/** What a tile shows and no search reads. */
+interface Tile {
+  title: string;
+  brand: string;
+  photo: string | undefined;
+  rating: number | null;
+}
+
+const preferredFirst = (a: ListedVariant, b: ListedVariant): number =>
+  Number(b.stock > 0) - Number(a.stock > 0) || a.price - b.price || a.id - b.id;
+
+/** From 0 to 1: a rating that few reviews back counts for little, and a photo counts for a star. */
+function appealOf({ starSum, ratingCount }: Listing['product'], hasPhoto: boolean): number {
+  const [priorStars, priorReviews] = [3.5, 3];
+  return ((starSum + priorStars * priorReviews) / (ratingCount + priorReviews) + Number(hasPhoto)) / 6;
+}
+
+/** The visible products in memory. Each has a slot: its place in every column, and its number in every bitmap. */
+export class SearchIndex {
+  readonly vocabulary = new Vocabulary();
+  /** The title, then the brand. */
+  readonly names = new Field(this.vocabulary);
+  /** The category's name, the option labels and the description. */
+  readonly details = new Field(this.vocabulary);
+  readonly brands = new Brands();
+  /** Each product's variants: those in stock first, then the cheapest first. */
+  readonly offers = new IntLists();
+  readonly tiles: (Tile | undefined)[] = [];
+  storeNames = new Map<number, string>();
+  thesaurus = new Thesaurus([]);
+
+  productIds = new Int32Array(0);
+  storeIds = new Int32Array(0);
+  brandIds = new Int32Array(0);
+  /** Places in CATEGORY_IDS. */
+  categories = new Uint8Array(0);
+  createdAt = new Float64Array(0);
+  appeal = new Float64Array(0);
+
+  /** Counts the updates, so that what was worked out from the index can tell when it is stale. */
+  version = 0;
+
+  /** A product keeps its slot while it is hidden, so slots stay in the order in which products were first seen. */
+  private readonly slotOfProduct = new Map<number, number>();
+  private readonly visible = new RoaringBitmap32();
+  private visibleSlots: Uint32Array | undefined;
+
+  allSlots(): Uint32Array {
+    return (this.visibleSlots ??= this.visible.toUint32Array());
+  }
+
+  slotOf(productId: number): number | undefined {
+    const slot = this.slotOfProduct.get(productId);
+    return slot !== undefined && this.tiles[slot] ? slot : undefined;
+  }
+
+  /** Adds or replaces a product, or without a listing removes it. */
+  update(productId: number, listing: Listing | undefined): void {
+    let slot = this.slotOfProduct.get(productId);
+    if (slot === undefined && !listing) return;
+    slot ??= this.newSlot(productId);
+    const old = this.tiles[slot];
+    if (old) this.brands.count(old.brand, -1);
+    if (listing) this.fill(slot, listing);
+    else this.empty(slot);
+    if (listing ? this.visible.tryAdd(slot) : this.visible.delete(slot)) this.visibleSlots = undefined;
+    this.version++;
+  }
+
+  /** The product as a list shows it, with the offer that starts at `offer`. */
+  summaryOf(slot: number, offer: number): ProductSummary {
+    const { title, brand, photo, rating } = this.tiles[slot]!;
+    const { values } = this.offers;
+    return {
+      id: this.productIds[slot]!,
+      variantId: values[offer + VARIANT_ID]!,
+      title,
+      brand,
+      categoryId: CATEGORY_IDS[this.categories[slot]!]!,
+      price: values[offer + PRICE]!,
+      photo: photo === undefined ? null : thumbnailPath(photo),
+      storeId: this.storeIds[slot]!,
+      storeName: this.storeNames.get(this.storeIds[slot]!) ?? '',
+      rating,
+      inStock: values[offer + IN_STOCK] === 1,
+    };
+  }
+
+  private newSlot(productId: number): number {
+    const slot = this.slotOfProduct.size;
+    this.slotOfProduct.set(productId, slot);
+    this.productIds = withRoom(this.productIds, slot + 1);
+    this.storeIds = withRoom(this.storeIds, slot + 1);
+    this.brandIds = withRoom(this.brandIds, slot + 1);
+    this.categories = withRoom(this.categories, slot + 1);
+    this.createdAt = withRoom(this.createdAt, slot + 1);
+    this.appeal = withRoom(this.appeal, slot + 1);
+    this.productIds[slot] = productId;
+    return slot;
+  }
+
+  private fill(slot: number, { product, variants }: Listing): void {
+    const { title, brand, categoryId, description } = product;
+    const [photo] = photoNamesOf(product.photos);
+    this.tiles[slot] = { title, brand, photo, rating: meanRating(product.starSum, product.ratingCount) };
+    this.names.set(slot, [title, brand]);
+    this.details.set(slot, [CATEGORY_NAMES[categoryId].tr, ...variants.map((v) => v.optionLabel), description]);
+    const offers: number[] = [];
+    for (const { price, stock, id } of variants.sort(preferredFirst)) offers.push(price, Number(stock > 0), id);
+    this.offers.set(slot, offers);
+    this.storeIds[slot] = product.storeId;
+    this.brandIds[slot] = this.brands.count(brand, 1);
+    this.categories[slot] = CATEGORY_IDS.indexOf(categoryId);
+    this.createdAt[slot] = product.createdAt;
+    this.appeal[slot] = appealOf(product, photo !== undefined);
+  }
+
+  private empty(slot: number): void {
+    this.tiles[slot] = undefined;
+    this.names.set(slot, []);
+    this.details.set(slot, []);
+    this.offers.set(slot, []);
+  }
+}

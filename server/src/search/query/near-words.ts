@@ -1,0 +1,79 @@
+import { distance } from 'fastest-levenshtein';
+import { letterSet, type Vocabulary } from '../index/vocabulary';
+
+export interface NearWord {
+  key: string;
+  /** How likely a buyer who meant it is to type what was typed, from 0 to 1. */
+  odds: number;
+}
+
+const MIN_LENGTH = 3;
+const MIN_LENGTH_FOR_TWO_SLIPS = 6;
+const MIN_LENGTH_TO_COMPLETE = 5;
+
+const ODDS = { swap: 1, doubled: 1, left: 0.7, neighbour: 0.7, vowel: 0.3, other: 0.08, twoSlips: 0.002, longer: 0.01 };
+
+/** The Turkish Q keyboard, folded. */
+const KEY_ROWS = ['qwertyuiopgu', 'asdfghjklsi', 'zxcvbnmoc'];
+const KEY_PLACES = KEY_ROWS.flatMap((row, y) => [...row].map((letter, x) => ({ letter, x: x + y / 2, y })));
+const NEIGHBOURS = new Set(
+  KEY_PLACES.flatMap((a) =>
+    KEY_PLACES.filter((b) => Math.abs(a.x - b.x) <= 1 && Math.abs(a.y - b.y) <= 1).map((b) => a.letter + b.letter),
+  ),
+);
+
+/** The odds of the one slip that turns `meant` into `typed`, or 0 if it takes more than one. */
+function slipOdds(typed: string, meant: string): number {
+  let at = 0;
+  while (at < typed.length && typed[at] === meant[at]) at++;
+  const [wrong = '', right = ''] = [typed[at], meant[at]];
+  const restAgrees = (inTyped: number, inMeant: number): boolean =>
+    typed.slice(at + inTyped) === meant.slice(at + inMeant);
+  if (restAgrees(0, 1)) return ODDS.left;
+  if (restAgrees(1, 0)) {
+    if (wrong === typed[at - 1]) return ODDS.doubled;
+    return NEIGHBOURS.has(wrong + right) || NEIGHBOURS.has(wrong + typed[at - 1]) ? ODDS.vowel : ODDS.other;
+  }
+  if (restAgrees(1, 1)) {
+    if (NEIGHBOURS.has(wrong + right)) return ODDS.neighbour;
+    return /^[aeiou]{2}$/.test(wrong + right) ? ODDS.vowel : ODDS.other;
+  }
+  return wrong === meant[at + 1] && right === typed[at + 1] && restAgrees(2, 2) ? ODDS.swap : 0;
+}
+
+/** Whether `bits` has at most `count` bits set. */
+function hasAtMost(bits: number, count: number): boolean {
+  for (let cleared = 0; cleared < count; cleared++) bits &= bits - 1;
+  return bits === 0;
+}
+
+/** The catalogue's words that `typed` may be a slip for, the likeliest first. An unfinished word may go on. */
+export function nearWords(vocabulary: Vocabulary, typed: string, unfinished: boolean, minUses: number): NearWord[] {
+  const { length } = typed;
+  if (length < MIN_LENGTH) return [];
+  const slips = length < MIN_LENGTH_FOR_TWO_SLIPS ? 1 : 2;
+  const letters = letterSet(typed);
+  const near = new Map<string, number>();
+  for (let other = length - slips; other <= length + slips; other++) {
+    const { keys, letterSets } = vocabulary.ofLength(other);
+    for (let place = 0; place < keys.length; place++) {
+      // Comparing the sets of letters rules out nearly every word without reading it.
+      const theirs = letterSets[place]!;
+      if (!hasAtMost(letters & ~theirs, slips) || !hasAtMost(theirs & ~letters, slips)) continue;
+      const key = keys[place]!;
+      const edits = distance(typed, key);
+      if (edits > 0 && edits <= 2) near.set(key, slipOdds(typed, key) || (slips > 1 ? ODDS.twoSlips : 0));
+    }
+  }
+  for (const { key } of unfinished && length >= MIN_LENGTH_TO_COMPLETE
+    ? vocabulary.beginningWith(typed.slice(0, 2))
+    : []) {
+    if (key.length <= length || near.get(key)) continue;
+    const odds = Math.max(...[-1, 0, 1].map((more) => slipOdds(typed, key.slice(0, length + more))));
+    near.set(key, odds * ODDS.longer);
+  }
+  return [...near]
+    .map(([key, odds]) => ({ key, odds, uses: odds > 0 ? vocabulary.usage(key) : 0 }))
+    .filter(({ uses }) => uses >= minUses)
+    .sort((a, b) => b.odds * Math.log(1 + b.uses) - a.odds * Math.log(1 + a.uses));
+}

@@ -1,0 +1,47 @@
+import type { SearchIndex } from '../index/search-index';
+import { NO_WORD, type Vocabulary, type Word } from '../index/vocabulary';
+import { formsOf, possessedStems } from '../text/endings';
+
+/** What a word does to the noun before it. */
+export enum Role {
+  /** A number, a unit or a conjunction: the phrase is over. */
+  Stop = 1,
+  /** An adjective, or a word such as seti that only says how the thing is packed. */
+  Describes,
+  /** Any other word. It may be a noun whose ending was dropped, or a model's name. */
+  Unclear,
+  /** A noun that closes compounds elsewhere in the catalogue, or names a tool or a holder: kaşık, çözücü, kaşıklık. */
+  Noun,
+  /** It makes the noun before it a mere modifier: ucu in `matkap ucu`, için in `matkap için`. */
+  Governs,
+}
+
+const CONJUNCTIONS = new Set(['ve', 'veya', 'x']);
+const POSTPOSITIONS = new Set(['icin', 'ile', 'uyumlu', 'tipi', 'desenli', 'aromali', 'kokulu', 'hediyeli']);
+const PACKINGS = /^(set|takim|cesit|paket|seri|model|boy|reng|renk)(i|u|ler|leri|lar|lari)?$/;
+const ADJECTIVE = /..(l[iu]|s[iu]z|m[iu]s)$/;
+const TOOL_OR_HOLDER = /..([iu]c[iu]|l[iu]k)$/;
+
+function roleOf({ id, key, isNumber, isUnit }: Word, { usage }: Vocabulary): Role {
+  if (id === NO_WORD || isNumber || isUnit || CONJUNCTIONS.has(key)) return Role.Stop;
+  if (POSTPOSITIONS.has(key)) return Role.Governs;
+  if (PACKINGS.test(key)) return Role.Describes;
+  const stems = possessedStems(key, usage);
+  if (stems.some((stem) => usage(stem) * 50 > usage(key))) return Role.Governs;
+  if (ADJECTIVE.test(key)) return Role.Describes;
+  if (TOOL_OR_HOLDER.test(key)) return Role.Noun;
+  if (stems.length > 0) return /([aeiou]s|[aeiou]g|l[ae]r)[iu]$/.test(key) ? Role.Governs : Role.Noun;
+  const compounded = formsOf(key, usage).reduce((sum, form) => sum + (form === key ? 0 : usage(form)), 0);
+  return compounded * 10 > usage(key) ? Role.Noun : Role.Unclear;
+}
+
+const worked = new WeakMap<SearchIndex, { version: number; roles: Uint8Array }>();
+
+/** Makes the function that gives a word's role. Roles rest on the catalogue's counts, and are kept until it changes. */
+export function roleFinder(index: SearchIndex): (wordId: number) => Role {
+  const { vocabulary, version } = index;
+  if (worked.get(index)?.version !== version)
+    worked.set(index, { version, roles: new Uint8Array(vocabulary.words.length) });
+  const { roles } = worked.get(index)!;
+  return (wordId) => (roles[wordId] ||= roleOf(vocabulary.words[wordId]!, vocabulary));
+}

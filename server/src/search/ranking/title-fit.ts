@@ -1,0 +1,107 @@
+import { wordIdOf } from '../index/field';
+import { withRoom } from '../index/int-lists';
+import type { SearchIndex } from '../index/search-index';
+import { NO_WORD } from '../index/vocabulary';
+import type { ExpandedTerm } from '../query/expand';
+import { phraseEnd, type Reading } from '../query/reading';
+import { COST } from './costs';
+
+/** A reading of one term, ready to be looked for. */
+interface Cue {
+  term: number;
+  phrase: Reading['steps'] | undefined;
+  cost: number;
+}
+
+/** Cues are bits of one integer. A query with more is so long that its first terms settle the order. */
+const MAX_CUES = 31;
+
+/** For each word id, the cues that can start with it. Shared between searches, which never overlap, and left zeroed. */
+let cuesByWord = new Int32Array(0);
+
+/** Measures how well titles fit a query's terms. Call `release` when done. */
+export class TitleFit {
+  /** Where the query's last word stands in the title last measured: `headEnd` is 0 if it doesn't. */
+  headStart = 0;
+  headEnd = 0;
+  titleLength = 0;
+
+  private readonly cues: Cue[] = [];
+  private readonly marked: Reading[] = [];
+  private readonly missCosts: number[] = [];
+  private readonly head: number;
+  private readonly costs: Float64Array;
+  private readonly ends: Int32Array;
+
+  constructor(
+    private readonly index: SearchIndex,
+    terms: ExpandedTerm[],
+  ) {
+    cuesByWord = withRoom(cuesByWord, index.vocabulary.words.length);
+    for (const [term, { readings, optional }] of terms.entries()) {
+      if (term > 0 && this.cues.length + readings.length > MAX_CUES) break;
+      this.missCosts.push(optional ? COST.optionalWordMissing : COST.outsideName);
+      for (const reading of readings.slice(0, MAX_CUES)) this.addCue(term, reading);
+    }
+    const ranked = terms.slice(0, this.missCosts.length);
+    this.head = ranked.findLastIndex((term) => !term.hasNumber && !term.optional);
+    this.costs = new Float64Array(ranked.length);
+    this.ends = new Int32Array(ranked.length);
+  }
+
+  private addCue(term: number, reading: Reading): void {
+    const { steps, departure } = reading;
+    for (const word of steps[0]!.words) cuesByWord[word.id]! |= 1 << this.cues.length;
+    this.cues.push({ term, phrase: steps.length > 1 ? steps : undefined, cost: COST.departure[departure] });
+    this.marked.push(reading);
+  }
+
+  release(): void {
+    for (const { steps } of this.marked) for (const word of steps[0]!.words) cuesByWord[word.id] = 0;
+  }
+
+  /** Whether a word of the query can be this token. */
+  isAsked(token: number): boolean {
+    return cuesByWord[wordIdOf(token)] !== 0;
+  }
+
+  /** The cost of each term's best reading in the product's title and brand, and of terms that stand apart. */
+  measure(slot: number): number {
+    const { values, starts, ends: slotEnds } = this.index.names.tokens;
+    const { cues, costs, ends, head, missCosts } = this;
+    const [marks, terms, first, last] = [cuesByWord, costs.length, starts[slot]!, slotEnds[slot]!];
+    for (let term = 0; term < terms; term++) {
+      costs[term] = missCosts[term]!;
+      ends[term] = -1;
+    }
+    let titleEnd = -1;
+    let inOrder = 0;
+    let swapped = 0;
+    this.headEnd = 0;
+    for (let at = first; at < last; at++) {
+      const token = values[at]!;
+      if (token === NO_WORD && titleEnd < 0) titleEnd = at;
+      for (let bits = marks[wordIdOf(token)]!; bits !== 0; bits &= bits - 1) {
+        const { term, phrase, cost } = cues[31 - Math.clz32(bits & -bits)]!;
+        const end = phrase ? phraseEnd(phrase, values, at) : at + 1;
+        if (end === 0) continue;
+        // Equal ends mean that one joined word or synonym stands for both terms.
+        const follows = term > 0 && (ends[term - 1] === at || ends[term - 1] === end);
+        if (follows) inOrder |= 1 << term;
+        if (term + 1 < terms && ends[term + 1] === at) swapped |= 2 << term;
+        if (term === head && titleEnd < 0 && (cost < costs[term]! || (follows && cost === costs[term]))) {
+          this.headStart = at;
+          this.headEnd = end;
+        }
+        if (cost < costs[term]!) costs[term] = cost;
+        ends[term] = end;
+      }
+    }
+    this.titleLength = titleEnd - first;
+    let total = costs[0]!;
+    for (let term = 1; term < terms; term++) {
+      total += costs[term]! + (inOrder & (1 << term) ? 0 : swapped & (1 << term) ? COST.swapped : COST.apart);
+    }
+    return total;
+  }
+}

@@ -1,0 +1,92 @@
+import type { FilterChoices, SearchPage, SearchQuery } from '@toptan/contract/search';
+import { PAGE_SIZE } from '@toptan/contract/wire';
+import { RoaringArenaAllocator } from 'roaring-wasm';
+import type { BarcodeBearer } from './barcodes';
+import { offerFinder, tally, type Filters } from './counting';
+import { brandCounts, categoryCounts, filterChoicesOf, matchingBrands } from './facets';
+import { PRICE, type SearchIndex } from './index/search-index';
+import { matchQuery, REACHES, type Reach } from './matching';
+import { expand } from './query/expand';
+import { relevanceCosts } from './ranking/relevance';
+import { placesRanked } from './selection';
+import { suggestSpelling } from './typos';
+import { understand, type Understanding } from './understanding';
+import { filterToDrop, wordToDrop } from './way-out';
+
+const BRANDS_WITH_PAGE = 20;
+
+interface Found extends Understanding {
+  filters: Filters;
+  reaches: Reach[];
+}
+
+/** The products that bear the text as a barcode if any do, or else those that its words find. */
+function find(index: SearchIndex, request: SearchQuery, bearers: BarcodeBearer[]): Found {
+  const reaches = (request.sort ?? 'relevance') === 'relevance' ? REACHES.ranked : REACHES.sorted;
+  const scanned = new Set(bearers.flatMap(({ productId }) => index.slotOf(productId) ?? []));
+  if (scanned.size === 0) return { ...understand(index, request.q ?? '', reaches), filters: request, reaches };
+  const filters = { ...request, variantIds: new Set(bearers.map(({ variantId }) => variantId)) };
+  return { query: expand(index, ''), matches: Uint32Array.from(scanned), corrected: false, filters, reaches };
+}
+
+/** A number for each hit, the lowest for the one that comes first. */
+function sortKeys(index: SearchIndex, found: Found, hits: Uint32Array, sort: SearchQuery['sort']): Float64Array {
+  const offerOf = offerFinder(index, found.filters);
+  if (sort === undefined || sort === 'relevance')
+    return relevanceCosts(index, found.query, found.matches, hits, offerOf);
+  const keys = new Float64Array(hits.length);
+  const [{ values }, sign] = [index.offers, sort === 'price_asc' ? 1 : -1];
+  for (let place = 0; place < hits.length; place++) {
+    const slot = hits[place]!;
+    keys[place] = sign * (sort === 'newest' ? index.createdAt[slot]! : values[offerOf(slot) + PRICE]!);
+  }
+  return keys;
+}
+
+function wayOutOf(index: SearchIndex, { query, matches, filters, reaches }: Found): SearchPage['wayOut'] {
+  const totalOf = (text: string): number =>
+    tally(index, matchQuery(index, expand(index, text), reaches), filters).hits.length;
+  return filterToDrop(index, matches, filters) ?? wordToDrop(query, totalOf);
+}
+
+/** One page of products, with the total and the counts. */
+export const searchProducts = (index: SearchIndex, request: SearchQuery, bearers: BarcodeBearer[]): SearchPage =>
+  new RoaringArenaAllocator().with(() => {
+    const { page = 1, sort } = request;
+    const found = find(index, request, bearers);
+    const { query, matches, filters, corrected } = found;
+    const counts = tally(index, matches, filters);
+    const { hits } = counts;
+    const newerFirst = (a: number, b: number): number => index.productIds[hits[b]!]! - index.productIds[hits[a]!]!;
+    const places = placesRanked(
+      sortKeys(index, found, hits, sort),
+      (page - 1) * PAGE_SIZE,
+      page * PAGE_SIZE,
+      newerFirst,
+    );
+    const offerOf = offerFinder(index, filters);
+    return {
+      items: places.map((place) => index.summaryOf(hits[place]!, offerOf(hits[place]!))),
+      total: hits.length,
+      page,
+      pageSize: PAGE_SIZE,
+      facets: {
+        brands: brandCounts(index, counts, matchingBrands(index, counts), BRANDS_WITH_PAGE, filters.brand),
+        categories: categoryCounts(counts),
+        price: counts.price,
+      },
+      correctedQuery: corrected ? query.text : null,
+      suggestedQuery: corrected || matches.length === 0 ? null : suggestSpelling(index, query, matches.length),
+      wayOut: hits.length === 0 ? wayOutOf(index, found) : null,
+    };
+  });
+
+export const searchFilterChoices = (
+  index: SearchIndex,
+  request: SearchQuery & { brandText?: string },
+  bearers: BarcodeBearer[],
+): FilterChoices =>
+  new RoaringArenaAllocator().with(() => {
+    const { matches, filters } = find(index, request, bearers);
+    return filterChoicesOf(index, matches, filters, request.brandText);
+  });

@@ -1,0 +1,88 @@
+import { commonSpelling, usesOf } from './index/vocabulary';
+import type { SearchIndex } from './index/search-index';
+import { matchTerm, matchTerms, WIDEST } from './matching';
+import type { RoaringBitmap32 } from 'roaring-wasm';
+import type { ExpandedQuery, ExpandedTerm } from './query/expand';
+import { nearWords } from './query/near-words';
+import { withTermReplaced } from './query/terms';
+
+/** Longer queries get no help: the work grows with the square of their length, and they are pasted, not typed. */
+export const MAX_HELPED_TERMS = 10;
+const MAX_CORRECTIONS = 3;
+const MAX_CANDIDATES = 24;
+/** A search finds "a stray few" up to this many products, and another spelling "many" from this many times more. */
+const FEW = 10;
+const MANY_TIMES = 5;
+
+interface Respelling {
+  term: ExpandedTerm;
+  spelling: string;
+  found: RoaringBitmap32;
+  likelihood: number;
+}
+
+/** The spellings near a term that find products among `within`. Numbers and codes have none. */
+function respellings(
+  index: SearchIndex,
+  term: ExpandedTerm,
+  within: RoaringBitmap32 | undefined,
+  minUses = 1,
+): Respelling[] {
+  if (term.hasNumber || term.optional) return [];
+  const { vocabulary, names, details } = index;
+  return nearWords(vocabulary, term.tokens[0]!.key, term.unfinished && minUses === 1, minUses)
+    .slice(0, MAX_CANDIDATES)
+    .map(({ key, odds }) => {
+      const [words, forms] = [vocabulary.withKeys([key]), vocabulary.formsOf(key)];
+      const [found, exact] = [names.having(forms).orInPlace(details.having(forms)), names.having(words)];
+      if (within) for (const slots of [found, exact]) slots.andInPlace(within);
+      return { term, spelling: commonSpelling(words), found, likelihood: odds * (exact.size + found.size / 10) };
+    })
+    .filter(({ found }) => !found.isEmpty);
+}
+
+const likeliest = (all: Respelling[]): Respelling | undefined => all.sort((a, b) => b.likelihood - a.likelihood)[0];
+
+const othersThan = (index: SearchIndex, query: ExpandedQuery, ...left: ExpandedTerm[]): RoaringBitmap32 | undefined =>
+  matchTerms(
+    index,
+    query.terms.filter((term) => !left.includes(term)),
+    WIDEST,
+  );
+
+/** Later terms first, so that the places of the earlier ones hold. */
+const rewritten = (text: string, changes: Respelling[]): string =>
+  changes.reduceRight((result, { term, spelling }) => withTermReplaced(result, term, spelling), text);
+
+/** For a query that finds nothing: the likeliest query, a slip or two away, that finds something. */
+export function correct(index: SearchIndex, query: ExpandedQuery): string | null {
+  if (query.terms.length > MAX_HELPED_TERMS) return null;
+  const unknown = query.terms.filter((term) => !term.optional && matchTerm(index, term, WIDEST).isEmpty);
+  if (unknown.length > MAX_CORRECTIONS) return null;
+  if (unknown.length === 0) {
+    // The slip made another real word, so any of them may be the wrong one.
+    const best = likeliest(query.terms.flatMap((term) => respellings(index, term, othersThan(index, query, term))));
+    return best ? rewritten(query.text, [best]) : null;
+  }
+  const changes: Respelling[] = [];
+  let within = othersThan(index, query, ...unknown);
+  for (const term of unknown) {
+    const best = likeliest(respellings(index, term, within));
+    if (!best) return null;
+    changes.push(best);
+    within = best.found;
+  }
+  return rewritten(query.text, changes);
+}
+
+/** For a query that finds a stray few products: a near spelling that finds many. */
+export function suggestSpelling(index: SearchIndex, query: ExpandedQuery, found: number): string | null {
+  if (found > FEW || query.terms.length > MAX_HELPED_TERMS) return null;
+  const candidates = query.terms.flatMap((term) => {
+    const uses = usesOf(term.readings.flatMap(({ steps }) => (steps.length === 1 ? steps[0]!.words : [])));
+    if (term.hasNumber || uses > 2 * FEW) return [];
+    return respellings(index, term, othersThan(index, query, term), MANY_TIMES * Math.max(uses, 1));
+  });
+  const best = likeliest(candidates.filter((candidate) => candidate.found.size >= MANY_TIMES * found));
+  return best ? rewritten(query.text, [best]) : null;
+}
