@@ -6,10 +6,10 @@ import { changeFor, changesNothing, type Baseline, type Change, type Defaults } 
 import { checkLine, FaultyList, quoted, type Fault } from './faults';
 import type { ListedProduct } from './listed';
 import { ProductFinder } from './product-finder';
-import { lockOutOtherImports, readStored, writeChanges } from './queries';
+import { lockOutOtherImports, readStored, refreshStatistics, writeChanges } from './queries';
 
-/** Few enough rows that a transaction takes some 20 ms. */
-const BATCH_ROWS = 300;
+/** Few enough rows that a transaction takes some 40 ms. */
+const BATCH_ROWS = 500;
 /** SQLite has one writer, and the server asks for its turn every millisecond. */
 const PAUSE_MS = 5;
 
@@ -109,6 +109,7 @@ export class CatalogueImport {
       onProgress((done += batch.length), this.pending.length);
       if (engine === 'sqlite') await sleep(PAUSE_MS);
     }
+    if (done > BATCH_ROWS) await refreshStatistics(db, engine);
     return tally;
   }
 

@@ -1,7 +1,7 @@
 import { MAX_PHOTOS, MAX_VARIANTS } from '@toptan/contract/listing';
 import { nameKey } from '@toptan/contract/text';
 import { BadLine, checkLine, quoted, type Fault } from './faults';
-import { identityKey, optionKey, type ListedProduct, type ListedRow } from './listed';
+import { identityKey, optionKey, type ListedDetails, type ListedProduct, type ListedRow } from './listed';
 
 const DETAILS = {
   title: 'title',
@@ -20,10 +20,14 @@ function storeOf(row: ListedRow, onlyStore: string | undefined): string {
   return store;
 }
 
-function mergeDetail<Field extends keyof typeof DETAILS>(product: ListedProduct, row: ListedRow, field: Field): void {
+function mergeDetail<Field extends keyof typeof DETAILS>(
+  product: ListedDetails & { line: number },
+  row: ListedDetails,
+  field: Field,
+): void {
   const [known, given] = [product[field], row[field]];
   if (given === undefined || given === known) return;
-  if (known === undefined) Object.assign(product, { [field]: given });
+  if (known === undefined) (product as ListedDetails)[field] = given;
   else if (identityKey(String(known)) !== identityKey(String(given))) {
     throw new BadLine(
       `it has the same ${row.sku ? 'sku' : 'title'} as line ${product.line} but another ${DETAILS[field]}. ` +

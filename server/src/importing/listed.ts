@@ -36,15 +36,23 @@ export interface ListedProduct extends ListedDetails {
 
 export const DEFAULT_OPTION = 'Adet';
 
+const PLAIN: Record<string, string> = {
+  İ: 'i',
+  ı: 'i',
+  '‘': "'",
+  '’': "'",
+  '´': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+};
+
 /** Ignores letter case, spacing and the kind of apostrophe or dash. It keeps accents, since a masa is not a maşa. */
 export const identityKey = (text: string): string =>
   text
     .normalize()
-    .replace(/[İIı]/g, 'i')
-    .toLowerCase()
-    .replace(/[‘’`´]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[–—]/g, '-')
-    .replace(/\s+/g, ' ');
+    .replace(/[İı‘’´“”–—]|\s{2,}|[^\S ]/g, (found) => PLAIN[found] ?? ' ')
+    .toLowerCase();
 
 export const optionKey = (label: string | undefined): string => identityKey(label || DEFAULT_OPTION);

@@ -2,7 +2,7 @@ import type { Db } from '../db/connect';
 import { BadLine, quoted } from './faults';
 import { addTo } from './group-by';
 import { identityKey, type ListedProduct } from './listed';
-import { storedProducts } from './queries';
+import { storedProducts, type NamedProduct } from './queries';
 
 const FEW_STORES = 20;
 
@@ -22,6 +22,8 @@ export class ProductFinder {
   /** Each stored product is at most one listed product. */
   private readonly claimed = new Set<number>();
   private readonly found = new Map<ListedProduct, number>();
+  /** Not yet in the maps by title, which a list whose skus are all known never needs. */
+  private awaitingTitles: NamedProduct[] = [];
   private lastSeenId = 0;
 
   /** `storeIds` gives the stores by the list's names for them. */
@@ -33,12 +35,11 @@ export class ProductFinder {
     if (storeIds.length === 0) return;
     // Naming a few stores spares reading the others' products; naming thousands in every batch would cost more.
     for await (const page of storedProducts(db, this.lastSeenId, storeIds.length > FEW_STORES ? undefined : storeIds)) {
-      for (const { id, storeId, sku, title } of page) {
-        const name = keyIn(storeId, title);
-        if (sku) this.bySku.set(keyIn(storeId, sku), id);
-        addTo(this.byTitle, name, id);
-        addTo(this.byTitleAndSku, withSku(name, sku), id);
-        this.lastSeenId = id;
+      for (const product of page) {
+        this.lastSeenId = product.id;
+        if (this.claimed.has(product.id)) continue;
+        if (product.sku) this.bySku.set(keyIn(product.storeId, product.sku), product.id);
+        this.awaitingTitles.push(product);
       }
     }
   }
@@ -63,6 +64,8 @@ export class ProductFinder {
   findByTitle(product: ListedProduct): void {
     const { store, sku, title } = product;
     if (title === undefined || this.found.has(product)) return;
+    this.learnTitles();
+    if (this.byTitle.size === 0) return;
     const name = keyIn(this.storeIds.get(store), title);
     const free = (ids: number[] = []): number[] => ids.filter((id) => !this.claimed.has(id));
     const unnumbered = free(this.byTitleAndSku.get(name));
@@ -70,5 +73,15 @@ export class ProductFinder {
     const likely = unnumbered.length > 0 ? unnumbered : free(this.byTitle.get(name));
     if (likely.length > 1) throw new BadLine(`the store has ${likely.length} products ${quoted(title)}. Add the sku`);
     this.claim(product, likely[0]);
+  }
+
+  private learnTitles(): void {
+    for (const { id, storeId, sku, title } of this.awaitingTitles) {
+      if (this.claimed.has(id)) continue;
+      const name = keyIn(storeId, title);
+      addTo(this.byTitle, name, id);
+      addTo(this.byTitleAndSku, withSku(name, sku), id);
+    }
+    this.awaitingTitles = [];
   }
 }
