@@ -8,7 +8,7 @@ import {
   signUpRoute,
 } from '@toptan/contract/account';
 import type { RefusalCode } from '@toptan/contract/refusal';
-import { guessLimit } from '../cart/guessing';
+import { guessLimit } from '../http/guess-limits';
 import type { Connection } from '../db/connect';
 import { bearerTokenOf, memberOf } from '../http/access';
 import type { Routes } from '../http/api';

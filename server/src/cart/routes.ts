@@ -1,10 +1,9 @@
 import { applyVoucherRoute, editCartRoute, memberCartRoute, mergeCartRoute, offersRoute } from '@toptan/contract/cart';
 import { memberOf } from '../http/access';
 import type { Routes } from '../http/api';
-import { voucherGuessLimit } from './guessing';
 import { editMemberCart, mergeIntoMemberCart, readMemberCart } from './member-cart';
 import { offerLines, readOffers } from './offers';
-import { priceOrRefuse, readVoucher } from './vouchers';
+import { priceOrRefuse, readVoucher, voucherGuessLimit } from './vouchers';
 
 export const cartRoutes: Routes = (api, market) => {
   const { db } = market;

@@ -2,7 +2,8 @@ import { formatLira, toLira, type Kurus } from '@toptan/contract/money';
 import { priceCart, type CartPrice } from '@toptan/contract/pricing';
 import { voucherKey, type Voucher, type VoucherFault } from '@toptan/contract/voucher';
 import { sql, type Selectable } from 'kysely';
-import type { Db } from '../db/connect';
+import type { Connection, Db } from '../db/connect';
+import { guessLimit, type GuessLimit } from '../http/guess-limits';
 import { Refusal } from '../refusal';
 import type { OfferedLine } from './offers';
 import type { VouchersTable } from './tables';
@@ -13,33 +14,13 @@ export const voucherStoreName = sql<string | null>`(select name from stores wher
   'storeName',
 );
 
-function usable(voucher: VoucherRecord | undefined): VoucherRecord {
+export async function readVoucher(db: Db, code: string): Promise<VoucherRecord> {
+  const query = db.selectFrom('vouchers').selectAll().select(voucherStoreName).where('code', '=', voucherKey(code));
+  const voucher = await query.executeTakeFirst();
   if (!voucher) throw new Refusal('VOUCHER_UNKNOWN', 'There is no such code');
   if (voucher.disabled) throw refusalFor('VOUCHER_EXPIRED', voucher);
   return voucher;
 }
-
-export const readVoucher = async (db: Db, code: string): Promise<VoucherRecord> =>
-  usable(
-    await db
-      .selectFrom('vouchers')
-      .selectAll()
-      .select(voucherStoreName)
-      .where('code', '=', voucherKey(code))
-      .executeTakeFirst(),
-  );
-
-/** Reads the voucher through a write that changes nothing, so that orders using it take turns. */
-export const lockVoucher = async (trx: Db, code: string): Promise<VoucherRecord> =>
-  usable(
-    await trx
-      .updateTable('vouchers')
-      .set('disabled', sql.ref<0 | 1>('disabled'))
-      .where('code', '=', voucherKey(code))
-      .returningAll()
-      .returning(voucherStoreName)
-      .executeTakeFirst(),
-  );
 
 function refusalFor(fault: VoucherFault, { minSpend, storeName }: Voucher): Refusal {
   switch (fault) {
@@ -63,11 +44,19 @@ export function priceOrRefuse(lines: OfferedLine[], voucher: Voucher | null, now
   return price;
 }
 
-/** Changes a coupon's uses or a gift's balance. The figure that a voucher lacks is null, and stays null. */
-export async function adjustVoucher(trx: Db, id: number, change: { uses: number; balance: Kurus }): Promise<void> {
-  await trx
+/**
+ * Changes a coupon's uses or a gift's balance, unless that would overdraw it, and tells whether it did.
+ * The figure that a voucher lacks is null, and stays null.
+ */
+export async function adjustVoucher(trx: Db, id: number, change: { uses: number; balance: Kurus }): Promise<boolean> {
+  const { numUpdatedRows } = await trx
     .updateTable('vouchers')
     .set((eb) => ({ usesLeft: eb('usesLeft', '+', change.uses), balance: eb('balance', '+', change.balance) }))
     .where('id', '=', id)
-    .execute();
+    .where((eb) => eb('usesLeft', '>=', -change.uses).or('balance', '>=', -change.balance))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
 }
+
+export const voucherGuessLimit = (connection: Connection): GuessLimit =>
+  guessLimit(connection, 'vouchers', 100, 'VOUCHER_UNKNOWN');

@@ -25,6 +25,7 @@ const createOrders: Migration = async (db, engine) => {
     .execute();
   await sql`create index "ordersByUser" on orders ("userId", id) where "userId" is not null`.execute(db);
   await sql`create index "guestOrdersByEmail" on orders (email) where "userId" is null`.execute(db);
+  await sql`create index "unpaidOrders" on orders (id) where "paymentState" = 'pending'`.execute(db);
   await sql`create index "ordersToErase" on orders (id) where "eraseAddress" = 1`.execute(db);
 
   await db.schema

@@ -46,6 +46,9 @@ export async function eraseFinishedAddresses(db: Db): Promise<void> {
 export async function forgetMemberOrders(trx: Db, userId: number): Promise<void> {
   const theirs = trx.updateTable('orders').where('userId', '=', userId);
   await theirs.set({ userId: null, locked: 0 }).where('locked', '=', 1).execute();
-  await theirs.set({ userId: null, contactName: '', email: '', eraseAddress: 1 }).execute();
+  await theirs.set({ contactName: '', email: '', eraseAddress: 1 }).execute();
+  const ids = trx.selectFrom('orders').select('id').where('userId', '=', userId);
+  await trx.updateTable('stockHolds').set({ email: '', phone: '' }).where('orderId', 'in', ids).execute();
+  await theirs.set({ userId: null }).execute();
   await eraseFinishedAddresses(trx);
 }

@@ -4,7 +4,7 @@ import type { OrderWithToken } from '@toptan/contract/order';
 import type { OrderRequest } from '@toptan/contract/ordering';
 import { removeOrderedLines } from '../cart/member-cart';
 import { offerLines, type OfferedLine } from '../cart/offers';
-import { adjustVoucher, lockVoucher, priceOrRefuse } from '../cart/vouchers';
+import { adjustVoucher, priceOrRefuse, readVoucher } from '../cart/vouchers';
 import type { Db } from '../db/connect';
 import type { Marketplace } from '../marketplace';
 import { offeredMethods } from '../payments/settings';
@@ -33,6 +33,9 @@ const digestsOf = (buyer: Buyer, request: OrderRequest): Pick<OrderRow, 'keyDige
   requestDigest: digestOf(JSON.stringify([buyer.key, buyer.userId, request])),
 });
 
+/** Another order drew on the voucher after this one was priced, so it must be priced again. */
+class VoucherMoved extends Error {}
+
 const keyReused = (): Refusal =>
   new Refusal('IDEMPOTENCY_KEY_REUSED', 'This Idempotency-Key was used for another request');
 
@@ -56,7 +59,7 @@ async function createOrder(trx: Db, market: Marketplace, buyer: Buyer, request: 
 
   const now = market.now();
   const lines = await linesInStock(trx, request);
-  const voucher = voucherCode ? await lockVoucher(trx, voucherCode) : null;
+  const voucher = voucherCode ? await readVoucher(trx, voucherCode) : null;
   const { groups, discount, total } = priceOrRefuse(lines, voucher, now);
   if (expectedTotal !== undefined && expectedTotal !== total) {
     throw new Refusal('TOTAL_CHANGED', `The total is now ${formatLira(total, 'en')}`, { total: toLira(total) });
@@ -91,11 +94,11 @@ async function createOrder(trx: Db, market: Marketplace, buyer: Buyer, request: 
   if (!order) throw keyReused();
 
   if (!isFree) await startHold(trx, order, holder);
-  if (voucher) await adjustVoucher(trx, voucher.id, { uses: -1, balance: -discount });
   const shipments = await insertShipments(trx, order, groups, market.settings.TOPTAN_COMMISSION_PERCENT);
   // A card may yet be declined, and then the buyer needs the cart again.
   if (isFree || paymentMethod === 'transfer') await removeOrderedLines(trx, order);
-  // Last, so that a popular variant's row is locked for the shortest time.
+  // Last, so that a popular voucher or variant is locked for the shortest time.
+  if (voucher && !(await adjustVoucher(trx, voucher.id, { uses: -1, balance: -discount }))) throw new VoucherMoved();
   await takeStock(trx, lines);
   return { order, shipments, voucherCode: voucher?.code ?? null, received: 0, refunds: [] };
 }
@@ -118,6 +121,7 @@ export async function placeOrder(market: Marketplace, buyer: Buyer, request: Ord
     const parts = await market.db.transaction().execute((trx) => createOrder(trx, market, buyer, request));
     return { ...presentOrder(market.settings, parts), orderToken: tokenOf(parts.order) };
   } catch (error) {
+    if (error instanceof VoucherMoved) return placeOrder(market, buyer, request);
     // A retry is always refused: for its key, or sooner for the stock or voucher that its first try took.
     const placed = error instanceof Refusal && (await findPlacedOrder(market, buyer, request));
     if (placed) return placed;

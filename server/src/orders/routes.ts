@@ -8,9 +8,10 @@ import {
   unlockOrderRoute,
 } from '@toptan/contract/ordering';
 import type { OrderWithToken } from '@toptan/contract/order';
-import { guessLimit, voucherGuessLimit } from '../cart/guessing';
+import { voucherGuessLimit } from '../cart/vouchers';
 import { memberOf } from '../http/access';
 import type { Routes } from '../http/api';
+import { guessLimit } from '../http/guess-limits';
 import { found } from '../refusal';
 import { callerOf, lookUpOrder, orderFor } from './access';
 import { cancelOrder, cancelShipment } from './cancelling';

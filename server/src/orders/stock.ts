@@ -1,4 +1,5 @@
 import type { CartLine } from '@toptan/contract/cart';
+import { PostgresAdapter, sql } from 'kysely';
 import type { Db } from '../db/connect';
 import { Refusal } from '../refusal';
 
@@ -15,24 +16,23 @@ export function refuseShortages(shortages: Shortage[]): void {
   throw new Refusal('OUT_OF_STOCK', message.join('; '), { lines });
 }
 
-/** Transactions that change several variants must agree on an order, or they deadlock. */
-const byVariant = (lines: CartLine[]): CartLine[] => lines.toSorted((a, b) => a.variantId - b.variantId);
-
-async function changeStock(trx: Db, variantId: number, change: number): Promise<boolean> {
-  const { numUpdatedRows } = await trx
-    .updateTable('variants')
-    .set((eb) => ({ stock: eb('stock', '+', change) }))
-    .where('id', '=', variantId)
-    .where('stock', '>=', -change)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0n;
+/** Adds or takes the lines' quantities in one statement, and returns the variants that had enough. */
+async function changeStock(trx: Db, lines: CartLine[], sign: 1 | -1): Promise<number[]> {
+  const ids = lines.map((line) => line.variantId);
+  const cases = lines.map(({ variantId, qty }) => sql`when ${variantId} then cast(${sign * qty} as integer)`);
+  const changed = sql`stock + case id ${sql.join(cases, sql` `)} end`;
+  // On PostgreSQL, transactions that lock several variants must agree on an order, or they deadlock.
+  const mustLock = ids.length > 1 && trx.getExecutor().adapter instanceof PostgresAdapter;
+  const listed = sql`(${sql.join(ids)})`;
+  const chosen = mustLock ? sql`(select id from variants where id in ${listed} order by id for no key update)` : listed;
+  const { rows } = await sql<{ id: number }>`
+    update variants set stock = ${changed} where id in ${chosen} and ${changed} >= 0 returning id`.execute(trx);
+  return rows.map((row) => row.id);
 }
 
 export async function takeStock(trx: Db, lines: CartLine[]): Promise<void> {
-  const short: number[] = [];
-  for (const { variantId, qty } of byVariant(lines)) {
-    if (!(await changeStock(trx, variantId, -qty))) short.push(variantId);
-  }
+  const taken = await changeStock(trx, lines, -1);
+  const short = lines.map((line) => line.variantId).filter((id) => !taken.includes(id));
   if (short.length === 0) return;
   refuseShortages(
     await trx
@@ -50,5 +50,5 @@ export async function returnStock(trx: Db, shipmentIds: number[]): Promise<void>
     .where('shipmentId', 'in', shipmentIds)
     .returning(['variantId', 'stockTaken as qty'])
     .execute();
-  for (const { variantId, qty } of byVariant(lines)) await changeStock(trx, variantId, qty);
+  await changeStock(trx, lines, 1);
 }

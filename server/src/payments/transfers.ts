@@ -1,9 +1,11 @@
 import { formatLira, type Kurus } from '@toptan/contract/money';
 import type { PaymentState } from '@toptan/contract/order';
+import { sql } from 'kysely';
 import type { Db } from '../db/connect';
 import { readPage, type Page } from '../db/paging';
 import type { Marketplace } from '../marketplace';
 import { findOrder } from '../orders/access';
+import { deadlineOf } from '../orders/holds';
 import { withLockedOrder } from '../orders/locking';
 import { found, Refusal } from '../refusal';
 import { tidyCode } from '../tokens';
@@ -20,12 +22,11 @@ export interface AwaitedTransfer {
 }
 
 /** The nearest deadline first. */
-export const listAwaitedTransfers = (db: Db, page?: number): Promise<Page<AwaitedTransfer>> =>
-  readPage(
+export async function listAwaitedTransfers(db: Db, page?: number): Promise<Page<AwaitedTransfer>> {
+  const orders = await readPage(
     db
-      .selectFrom('stockHolds')
-      .innerJoin('orders', 'orders.id', 'stockHolds.orderId')
-      .select(['reference', 'number', 'contactName', 'total', 'expiresAt'])
+      .selectFrom('orders')
+      .select(['reference', 'number', 'contactName', 'total', 'createdAt', 'paymentMethod'])
       .select((eb) =>
         eb
           .selectFrom('payments')
@@ -34,10 +35,12 @@ export const listAwaitedTransfers = (db: Db, page?: number): Promise<Page<Awaite
           .as('received'),
       )
       .where('paymentMethod', '=', 'transfer')
-      .orderBy('expiresAt')
-      .orderBy('orders.id'),
+      .where('paymentState', '=', sql.lit('pending'))
+      .orderBy('id'),
     page,
   );
+  return { ...orders, items: orders.items.map((order) => ({ ...order, expiresAt: deadlineOf(order) })) };
+}
 
 export interface TransferOutcome {
   number: string;

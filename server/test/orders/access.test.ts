@@ -109,7 +109,9 @@ it("erases a deleted member from their orders, and each address once it isn't ne
     await deliveredOrder(server, [[a]], { by, contact }),
     await paidOrder(server, [[a]], { by, contact }),
   ];
+  await placeOrder(by, [[a]], { contact });
   await deleteAccount(by);
+  expect(await server.db.selectFrom('stockHolds').selectAll().execute()).toMatchObject([{ email: '', phone: '' }]);
 
   expect(await operate(server, 'order', 'show', done.number)).toMatchObject({
     contact: { name: '', email: '' },

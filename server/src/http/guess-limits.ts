@@ -1,6 +1,6 @@
 import type { RefusalCode } from '@toptan/contract/refusal';
 import type { Connection } from '../db/connect';
-import { rateLimit } from '../http/rate-limits';
+import { rateLimit } from './rate-limits';
 import { Refusal } from '../refusal';
 
 /** Runs a try at a secret code on behalf of `who`. */
@@ -24,6 +24,3 @@ export function guessLimit(connection: Connection, name: string, misses: number,
     }
   };
 }
-
-export const voucherGuessLimit = (connection: Connection): GuessLimit =>
-  guessLimit(connection, 'vouchers', 100, 'VOUCHER_UNKNOWN');
