@@ -32,8 +32,7 @@ function find(index: SearchIndex, request: SearchQuery, bearers: BarcodeBearer[]
 /** A number for each hit, the lowest for the one that comes first. */
 function sortKeys(index: SearchIndex, found: Found, hits: Uint32Array, sort: SearchQuery['sort']): Float64Array {
   const offerOf = offerFinder(index, found.filters);
-  if (sort === undefined || sort === 'relevance')
-    return relevanceCosts(index, found.query, found.matches, hits, offerOf);
+  if (sort === undefined || sort === 'relevance') return relevanceCosts(index, found, hits, offerOf);
   const keys = new Float64Array(hits.length);
   const [{ values }, sign] = [index.offers, sort === 'price_asc' ? 1 : -1];
   for (let place = 0; place < hits.length; place++) {

@@ -13,10 +13,10 @@ function unitAt(tokens: TypedToken[], place: number): Unit | undefined {
 const unitStep = (vocabulary: Vocabulary, names: string[], need?: Step['need']): Step =>
   new Step(vocabulary.withKeys(names), need, true);
 
-/** The tokens in their order, with each number and unit in any of its spellings. */
-function stepsOf(vocabulary: Vocabulary, tokens: TypedToken[]): Step[] {
+/** The tokens in their order, with each unit under any of its names. */
+function stepsOf(vocabulary: Vocabulary, tokens: TypedToken[], spellings: (key: string) => string[]): Step[] {
   return tokens.flatMap(({ key }, place) => {
-    if (isNumber(key)) return [new Step(vocabulary.withKeys(numberSpellings(key)))];
+    if (isNumber(key)) return [new Step(vocabulary.withKeys(spellings(key)))];
     const unit = unitAt(tokens, place);
     // Sellers write both 30x40 cm and 30 cm x 40 cm.
     if (unit) return [unitStep(vocabulary, unit.names, tokens[place + 1]?.key === TIMES ? 'optional' : 'required')];
@@ -45,9 +45,12 @@ function growing(vocabulary: Vocabulary, before: Step[], prefix: string): Readin
 }
 
 export function numberReadings(vocabulary: Vocabulary, { tokens, unfinished }: Term): Reading[] {
-  const steps = stepsOf(vocabulary, tokens);
+  const asTyped = stepsOf(vocabulary, tokens, (key) => [key]);
+  const steps = stepsOf(vocabulary, tokens, numberSpellings);
+  const respelled = steps.some((step, place) => step.words.length > asTyped[place]!.words.length);
   return [
-    { steps, departure: 'none' },
+    { steps: asTyped, departure: 'none' },
+    { steps: respelled ? steps : [], departure: 'spacing' },
     ...otherUnitReadings(vocabulary, tokens, steps),
     ...(unfinished ? [growing(vocabulary, steps.slice(0, -1), tokens.at(-1)!.key)] : []),
   ];

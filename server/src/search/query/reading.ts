@@ -20,7 +20,7 @@ export class Step {
 }
 
 /** How a reading departs from what was typed. Ranking puts a price on each. */
-export type Departure = 'none' | 'ending' | 'spacing' | 'synonym' | 'unit' | 'letters' | 'scattered' | 'unfinished';
+export type Departure = 'none' | 'ending' | 'spacing' | 'synonym' | 'unit' | 'letters' | 'caseEnding' | 'unfinished';
 
 /** One way to understand a term: as a word, or as words next to each other. Its first step is required. */
 export interface Reading {

@@ -43,7 +43,7 @@ function formReadings(vocabulary: Vocabulary, token: TypedToken, forms: Word[]):
       forms.filter((word) => !alike.includes(word)),
       'letters',
     ),
-    single(caseless, 'scattered'),
+    single(caseless, 'caseEnding'),
   ];
 }
 

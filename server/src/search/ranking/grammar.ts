@@ -6,9 +6,9 @@ import { formsOf, possessedStems } from '../text/endings';
 export enum Role {
   /** A number, a unit or a conjunction: the phrase is over. */
   Stop = 1,
-  /** An adjective, or a word such as seti that only says how the thing is packed. */
+  /** An adjective, which sellers also put after the thing: MATKAP AKÜLÜ. */
   Describes,
-  /** Any other word. It may be a noun whose ending was dropped, or a model's name. */
+  /** A model's name, a noun whose ending was dropped, or a word such as seti that says how the thing is packed. */
   Unclear,
   /** A noun that closes compounds elsewhere in the catalogue, or names a tool or a holder: kaşık, çözücü, kaşıklık. */
   Noun,
@@ -25,7 +25,7 @@ const TOOL_OR_HOLDER = /..([iu]c[iu]|l[iu]k)$/;
 function roleOf({ id, key, isNumber, isUnit }: Word, { usage }: Vocabulary): Role {
   if (id === NO_WORD || isNumber || isUnit || CONJUNCTIONS.has(key)) return Role.Stop;
   if (POSTPOSITIONS.has(key)) return Role.Governs;
-  if (PACKINGS.test(key)) return Role.Describes;
+  if (PACKINGS.test(key)) return Role.Unclear;
   const stems = possessedStems(key, usage);
   if (stems.some((stem) => usage(stem) * 50 > usage(key))) return Role.Governs;
   if (ADJECTIVE.test(key)) return Role.Describes;

@@ -41,7 +41,7 @@ export class TitleFit {
     for (const [term, { readings, optional }] of terms.entries()) {
       if (term > 0 && this.cues.length + readings.length > MAX_CUES) break;
       this.missCosts.push(optional ? COST.optionalWordMissing : COST.outsideName);
-      for (const reading of readings.slice(0, MAX_CUES)) this.addCue(term, reading);
+      for (const reading of readings.slice(0, MAX_CUES)) this.addCue(term, reading, terms.length === 1);
     }
     const ranked = terms.slice(0, this.missCosts.length);
     this.head = ranked.findLastIndex((term) => !term.hasNumber && !term.optional);
@@ -49,10 +49,11 @@ export class TitleFit {
     this.ends = new Int32Array(ranked.length);
   }
 
-  private addCue(term: number, reading: Reading): void {
+  private addCue(term: number, reading: Reading, alone: boolean): void {
     const { steps, departure } = reading;
     for (const word of steps[0]!.words) cuesByWord[word.id]! |= 1 << this.cues.length;
-    this.cues.push({ term, phrase: steps.length > 1 ? steps : undefined, cost: COST.departure[departure] });
+    const cost = alone && departure === 'ending' ? COST.loneWordEnding : COST.departure[departure];
+    this.cues.push({ term, phrase: steps.length > 1 ? steps : undefined, cost });
     this.marked.push(reading);
   }
 

@@ -1,0 +1,86 @@
+import { CATEGORY_IDS } from '@toptan/contract/categories';
+import { AFTER_BREAK, wordIdOf } from '../index/field';
+import type { SearchIndex } from '../index/search-index';
+import { sampleOf } from '../selection';
+import { possessedStems } from '../text/endings';
+import { COST } from './costs';
+import { Role, roleFinder } from './grammar';
+import type { TitleFit } from './title-fit';
+
+const SAMPLE_SIZE = 200;
+/** A compound's last noun can be this many words on: çay saklama kutusu. */
+const LOOK_AHEAD = 3;
+/** A sampled match's vote halves with each so much cost. */
+const HALVING_COST = 3;
+const MAX_ACCESSORIES = 8;
+
+/** Tells the thing that a query names from the things made for it: a drill from a drill bit. */
+export class ThingJudge {
+  private readonly roleOf: (wordId: number) => Role;
+  /** Words that close a compound with the query's noun in some title, in all their forms: uç, ucu, uçlu for matkap. */
+  private readonly accessories = new Set<number>();
+  private readonly categoryCosts: Float64Array;
+
+  /** Learns from a sample of the matches what the noun's accessories are, and where the best matches are filed. */
+  constructor(
+    private readonly index: SearchIndex,
+    private readonly fit: TitleFit,
+    matches: Uint32Array,
+  ) {
+    this.roleOf = roleFinder(index);
+    const votes = new Float64Array(CATEGORY_IDS.length);
+    const governors = new Map<number, number>();
+    for (const slot of sampleOf(index, matches, SAMPLE_SIZE)) {
+      const [fitCost, modifierCost] = [fit.measure(slot), this.modifierCost()];
+      votes[index.categories[slot]!]! += 2 ** (-(fitCost + modifierCost + COST.perTitleWord * fit.titleLength) / HALVING_COST);
+      if (modifierCost !== COST.governed) continue;
+      const governor = wordIdOf(index.names.tokens.values[fit.headEnd]!);
+      governors.set(governor, (governors.get(governor) ?? 0) + 1);
+    }
+    const most = Math.max(...votes) || 1;
+    this.categoryCosts = votes.map((vote) => COST.otherCategory * (1 - vote / most));
+    const { words, usage } = index.vocabulary;
+    const stems = [...governors]
+      .map(([id, count]) => ({ key: words[id]!.key, count }))
+      .sort((a, b) => b.count - a.count || (a.key < b.key ? -1 : 1))
+      .slice(0, MAX_ACCESSORIES)
+      .flatMap(({ key }) => [key, ...possessedStems(key, usage).flatMap((stem) => [stem, `${stem}li`, `${stem}lu`])]);
+    for (const word of index.vocabulary.withKeys(stems)) this.accessories.add(word.id);
+  }
+
+  /** The cost of the signs that the product which `fit` measured last is not the thing itself. */
+  cost(slot: number): number {
+    return this.modifierCost() + this.accessoryCost() + this.categoryCosts[this.index.categories[slot]!]!;
+  }
+
+  /** In a Turkish compound the last noun is the thing, so a noun with another after it only says what that is for. */
+  private modifierCost(): number {
+    const { fit } = this;
+    if (fit.headEnd === 0) return COST.beforeNoun;
+    const { values } = this.index.names.tokens;
+    let cost = 0;
+    for (let ahead = 0; ahead < LOOK_AHEAD; ahead++) {
+      const token = values[fit.headEnd + ahead]!;
+      const role = this.roleOf(wordIdOf(token));
+      if (token & AFTER_BREAK || role === Role.Stop) break;
+      if (fit.isAsked(token)) continue;
+      if (role === Role.Governs) return ahead === 0 ? COST.governed : Math.max(cost, COST.governedFromAfar);
+      if (ahead === 0 && role !== Role.Describes) cost = role === Role.Noun ? COST.beforeNoun : COST.beforeUnclear;
+    }
+    return cost;
+  }
+
+  /** Sellers drop the ending (`çay kaşık`) or turn the order round (`KAŞIK ÇAY`). */
+  private accessoryCost(): number {
+    const { headStart, headEnd } = this.fit;
+    if (headEnd === 0 || this.accessories.size === 0) return 0;
+    const { values } = this.index.names.tokens;
+    return this.isAccessory(values[headStart - 1] ?? 0) || this.isAccessory(values[headEnd]!)
+      ? COST.besideAccessory
+      : 0;
+  }
+
+  private isAccessory(token: number): boolean {
+    return this.accessories.has(wordIdOf(token)) && !this.fit.isAsked(token);
+  }
+}
