@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ProductPage, ProductVariant } from '@toptan/contract/catalogue';
 import type { ProductSummary } from '@toptan/contract/search';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { fetchProductPage } from '@/api/endpoints/catalogue';
 import { refusalIn } from '@/api/failure';
 import { tappedSummary } from '@/lib/open-product';
@@ -29,12 +29,13 @@ export function useProductPage(id: number, firstVariantId: number): ProductView 
   const gone = refusalIn(query.error, 'NOT_FOUND') !== undefined;
   const product = gone ? undefined : query.data;
   const variant = product && chooseVariant(product, variantId);
-  const seen = useMemo(() => product && variant && summarise(product, variant), [product, variant]);
+  const seen = product && variant && summarise(product, variant);
 
   useEffect(() => {
+    const usual = product && chooseVariant(product, firstVariantId);
     if (gone) forgetProduct(id);
-    else if (seen) rememberProduct(seen);
-  }, [id, gone, seen]);
+    else if (product && usual) rememberProduct(summarise(product, usual));
+  }, [id, gone, product, firstVariantId]);
 
   return { query, product, variant, pickVariant, summary: gone ? undefined : (seen ?? tappedSummary(id)) };
 }

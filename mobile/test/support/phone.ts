@@ -64,6 +64,7 @@ console.error = (...parts) => String(parts[0]).includes('not wrapped in act') ||
 
 afterEach(async () => {
   require('@/lib/server-data').serverData.clear();
+  require('@/stores/history').useBrowsingHistory.setState({ searches: [], products: [] });
   require('@/stores/language').chooseLanguage('system');
   await require('@/stores/session').endSession();
   await require('@/lib/saved-answers').savedAnswers.removeAll();

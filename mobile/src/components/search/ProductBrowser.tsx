@@ -79,7 +79,10 @@ export function ProductBrowser({ scope, introduction }: ProductBrowserProps): Re
         </ScrollView>
       </View>
       <ResultsBar search={search} scope={scope} total={firstPage?.total} onChange={change} />
-      <View className={`h-px ${waiting ? 'bg-highlight' : 'bg-hairline'}`} />
+      <View
+        testID={waiting ? 'results-awaited' : 'results-shown'}
+        className={`h-px ${waiting ? 'bg-highlight' : 'bg-hairline'}`}
+      />
       <ProductGrid
         ref={grid}
         list={results}
