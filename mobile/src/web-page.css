@@ -1,7 +1,7 @@
 /* The router hides a covered screen with `display: none`, where a list would measure as empty and lose its place, and
    leaves other tabs within the keyboard's reach. Both stay laid out here, unseen. */
 [aria-hidden='true'][style*='display: none'],
-[aria-hidden='true'][style*='z-index: -1'] {
+[style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
   visibility: hidden;
 }

@@ -31,6 +31,10 @@ export function PhotoCarousel({ summary, product, width }: PhotoCarouselProps): 
     );
   }
 
+  const closeViewer = (lastIndex: number): void => {
+    setViewing(false);
+    setIndex(lastIndex);
+  };
   const photoAt = (at: number): ReactNode => (
     <Pressable
       role="button"
@@ -50,13 +54,7 @@ export function PhotoCarousel({ summary, product, width }: PhotoCarouselProps): 
         </View>
       )}
       {viewing && product && (
-        <PhotoViewer
-          photos={photos}
-          thumbnails={thumbnails}
-          index={index}
-          onIndex={setIndex}
-          onClose={() => setViewing(false)}
-        />
+        <PhotoViewer photos={photos} thumbnails={thumbnails} firstIndex={index} onClose={closeViewer} />
       )}
     </View>
   );

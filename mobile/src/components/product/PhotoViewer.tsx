@@ -34,20 +34,21 @@ function Enlarged({ children }: { children: ReactNode }): ReactNode {
 interface PhotoViewerProps {
   photos: string[];
   thumbnails: string[];
-  index: number;
-  onIndex: (index: number) => void;
-  onClose: () => void;
+  firstIndex: number;
+  onClose: (lastIndex: number) => void;
 }
 
-export function PhotoViewer({ photos, thumbnails, index, onIndex, onClose }: PhotoViewerProps): ReactNode {
+export function PhotoViewer({ photos, thumbnails, firstIndex, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  const [index, setIndex] = useState(firstIndex);
+  const close = (): void => onClose(index);
   const [zoomed, setZoomed] = useState(false);
   const toggleZoom = (): void => setZoomed(!zoomed);
   const step = (by: number): void => {
     setZoomed(false);
-    onIndex(index + by);
+    setIndex(index + by);
   };
   const photoAt = (at: number): ReactNode => (
     <Pressable aria-hidden tabIndex={-1} onPress={toggleZoom} className="flex-1">
@@ -61,19 +62,19 @@ export function PhotoViewer({ photos, thumbnails, index, onIndex, onClose }: Pho
       navigationBarTranslucent
       animationType="fade"
       aria-label={t('catalogue.photos')}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <View className="flex-1 bg-paper" style={{ paddingTop: top, paddingBottom: bottom }}>
         <View className="flex-row items-center justify-between px-4 py-3">
           <AppText variant="smallStrong" role="status" aria-live="polite">
             {t('catalogue.photo', { at: index + 1, total: photos.length })}
           </AppText>
-          <GlyphButton icon="x" fill="wash" label={t('common.close')} onPress={onClose} />
+          <GlyphButton icon="x" fill="wash" label={t('common.close')} onPress={close} />
         </View>
         {zoomed ? (
           <Enlarged>{photoAt(index)}</Enlarged>
         ) : (
-          <PhotoPager count={photos.length} width={width} index={index} onIndex={onIndex} renderPhoto={photoAt} />
+          <PhotoPager count={photos.length} width={width} index={index} onIndex={setIndex} renderPhoto={photoAt} />
         )}
         <View className="flex-row justify-center gap-6 py-4">
           <GlyphButton

@@ -9,11 +9,13 @@ import type { FilterDraft } from '@/hooks/useFilterDraft';
 import { useFormats } from '@/hooks/useFormats';
 
 const TALLEST_BAR = 48;
+/** Keeps a band of one product from filling the chart. */
+const SMALLEST_SCALE = 4;
 
 function Histogram({ bands, search }: { bands: FilterChoices['histogram']; search: SearchQuery }): ReactNode {
   const { lira } = useFormats();
   const { minPrice = 0, maxPrice = Infinity } = search;
-  const most = Math.max(1, ...bands.map(({ count }) => count));
+  const most = Math.max(SMALLEST_SCALE, ...bands.map(({ count }) => count));
   const scale = [
     bands[0]?.from,
     bands.length > 2 ? bands[Math.floor(bands.length / 2)]?.from : undefined,

@@ -21,7 +21,7 @@ export function ResultsHeading({ search, page, onSearch }: ResultsHeadingProps):
   const formats = useFormats();
   if (search.q) {
     const { correctedQuery, suggestedQuery } = page ?? {};
-    if (correctedQuery) {
+    if (correctedQuery && page?.total) {
       return (
         <AppText variant="smallStrong" role="status" className="pb-3">
           {t('search.corrected', { text: correctedQuery.trim() })}
