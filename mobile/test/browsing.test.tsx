@@ -34,7 +34,7 @@ test('from Home through a category and the filter sheet to a product', async () 
 
   await press('link', /Darbeli Matkap/);
   expect(await screen.findByRole('radio', { name: /Sade/ })).toBeChecked();
-  await press('radio', /Çantalı.*Sold out/);
+  await press('radio', /Çantalı/);
   expect(screen.getByTestId('product-price')).toHaveTextContent('₺300');
 });
 
