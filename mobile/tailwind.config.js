@@ -9,6 +9,8 @@ const variables = (palette) =>
 module.exports = {
   content: ['./{app,src}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // Without this, a browser works out fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       colors: mapValues(PALETTES.light, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),

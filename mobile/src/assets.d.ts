@@ -1,6 +1,6 @@
 declare module '*.css';
 
 declare module '*.png' {
-  const asset: number;
+  const asset: import('react-native').ImageSourcePropType;
   export default asset;
 }

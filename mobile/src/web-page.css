@@ -3,7 +3,7 @@
 [aria-hidden='true'][style*='display: none'],
 [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 :root {

@@ -1,4 +1,5 @@
 import type { CategoryId } from '@toptan/contract/categories';
+import type { ImageSourcePropType } from 'react-native';
 import building from '../../assets/categories/building-materials.png';
 import camping from '../../assets/categories/camping-gear.png';
 import car from '../../assets/categories/car-accessories.png';
@@ -10,7 +11,7 @@ import textiles from '../../assets/categories/home-textiles.png';
 import kitchenware from '../../assets/categories/kitchenware.png';
 import stationery from '../../assets/categories/stationery.png';
 
-export const PICTOGRAMS: Record<CategoryId, number> = {
+export const PICTOGRAMS: Record<CategoryId, ImageSourcePropType> = {
   hardware,
   kitchenware,
   'home-textiles': textiles,

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** Shorter than a thumb's gap between words, longer than its gap between letters in a burst. */
-export const TYPING_PAUSE = 90;
+export const TYPING_PAUSE = 70;
 
 /** A text once it has stopped changing. */
 export function useSettled(text: string): string {

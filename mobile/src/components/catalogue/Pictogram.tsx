@@ -1,19 +1,17 @@
 import type { CategoryId } from '@toptan/contract/categories';
 import type { ReactNode } from 'react';
-import { Image, type DimensionValue } from 'react-native';
+import { Image } from 'react-native';
 import type { Tone } from '@/components/ui/AppText';
 import { PICTOGRAMS } from '@/constants/pictograms';
 import { usePalette } from '@/hooks/usePalette';
 
-export function Pictogram({
-  categoryId,
-  size,
-  tone = 'ink',
-}: {
+export interface PictogramProps {
   categoryId: CategoryId;
-  size: DimensionValue;
+  size: number | `${number}%`;
   tone?: Tone;
-}): ReactNode {
+}
+
+export function Pictogram({ categoryId, size, tone = 'ink' }: PictogramProps): ReactNode {
   const tintColor = usePalette()[tone];
   return (
     <Image

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
@@ -14,7 +14,13 @@ export interface TabItem {
   raised?: boolean;
 }
 
-function TabFace({ label, icon, count, raised, active }: TabItem & { active: boolean }): ReactNode {
+const TabFace = memo(function TabFace({
+  label,
+  icon,
+  count,
+  raised,
+  active,
+}: TabItem & { active: boolean }): ReactNode {
   if (raised) {
     return (
       <View className="-mt-4 mb-1 h-[60px] w-[60px] items-center justify-center rounded-full border-4 border-paper bg-ink">
@@ -46,7 +52,7 @@ function TabFace({ label, icon, count, raised, active }: TabItem & { active: boo
       </AppText>
     </>
   );
-}
+});
 
 /** The `tabBar` of a `Tabs` layout. It makes way for the keyboard. */
 export function TabStrip({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: TabItem[] }): ReactNode {

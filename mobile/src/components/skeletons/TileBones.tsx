@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Bone, Bones } from '@/components/ui/Bone';
 import { useGridColumns } from '@/hooks/useGridColumns';
 
-export function TileBones({ rows = 3 }: { rows?: number }): ReactNode {
+export const TileBones = memo(function TileBones({ rows = 3 }: { rows?: number }): ReactNode {
   const columns = useGridColumns();
   return (
     <Bones className="gap-3">
@@ -24,4 +24,4 @@ export function TileBones({ rows = 3 }: { rows?: number }): ReactNode {
       ))}
     </Bones>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { Swatch } from '@/constants/theme';
 
@@ -31,7 +31,12 @@ export interface AppTextProps extends TextProps {
 }
 
 /** All text. `className` is for layout and alignment; size and colour come from `variant` and `tone`. */
-export function AppText({ variant = 'body', tone = 'ink', className = '', ...text }: AppTextProps): ReactNode {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'ink',
+  className = '',
+  ...text
+}: AppTextProps): ReactNode {
   return (
     <Text
       maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
@@ -39,4 +44,4 @@ export function AppText({ variant = 'body', tone = 'ink', className = '', ...tex
       {...text}
     />
   );
-}
+});

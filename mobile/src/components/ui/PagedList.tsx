@@ -14,6 +14,8 @@ import { Notice } from './Notice';
 
 /** The next page is asked for this many screens before the end. */
 const SCREENS_AHEAD = 3;
+/** Points drawn beyond the screen's edge. Every row drawn is redrawn when a keystroke changes the list. */
+const DRAWN_AHEAD = 150;
 
 export interface PagedListProps<Item extends { id: number }> extends Pick<
   FlashListProps<Item>,
@@ -71,6 +73,7 @@ export function PagedList<Item extends { id: number }>(props: PagedListProps<Ite
       ListFooterComponent={<View style={inset}>{footer()}</View>}
       onEndReached={() => setNearEndOf(list.items)}
       onEndReachedThreshold={SCREENS_AHEAD}
+      drawDistance={DRAWN_AHEAD}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
