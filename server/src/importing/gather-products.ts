@@ -21,23 +21,24 @@ function storeOf(row: ListedRow, onlyStore: string | undefined): string {
 }
 
 function mergeDetail<Field extends keyof typeof DETAILS>(
-  product: ListedDetails & { line: number },
+  product: ListedDetails,
+  line: number,
   row: ListedDetails,
   field: Field,
 ): void {
-  const [known, given] = [product[field], row[field]];
-  if (given === undefined || given === known) return;
-  if (known === undefined) (product as ListedDetails)[field] = given;
-  else if (identityKey(String(known)) !== identityKey(String(given))) {
+  const given = row[field];
+  product[field] ??= given;
+  if (given === undefined || given === product[field]) return;
+  if (identityKey(String(product[field])) !== identityKey(String(given))) {
     throw new BadLine(
-      `it has the same ${row.sku ? 'sku' : 'title'} as line ${product.line} but another ${DETAILS[field]}. ` +
+      `it has the same ${row.sku ? 'sku' : 'title'} as line ${line} but another ${DETAILS[field]}. ` +
         'Different products need different skus',
     );
   }
 }
 
 function addRow(product: ListedProduct, row: ListedRow): void {
-  for (const field of Object.keys(DETAILS) as (keyof typeof DETAILS)[]) mergeDetail(product, row, field);
+  for (const field of Object.keys(DETAILS) as (keyof typeof DETAILS)[]) mergeDetail(product, product.line, row, field);
   if (row.photos) product.photos = [...new Set([...(product.photos ?? []), ...row.photos])];
   if (row.photos && product.photos && product.photos.length > MAX_PHOTOS) {
     product.photos.length = MAX_PHOTOS;

@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { CATEGORY_IDS } from '@toptan/contract/categories';
 import { SHIPMENT_STATUSES } from '@toptan/contract/order';
 import { expect, onTestFinished, test } from 'vitest';
 import { startToptan } from '../../../scripts/toptan-process';
@@ -7,6 +8,8 @@ import { SIGN_INS } from '../../src/demo/people';
 import { seedOnce } from '../../src/demo/seed';
 import { demoEnvironment, SAMPLE_IBAN } from '../../src/demo/settings';
 import { VOUCHER_CODES } from '../../src/demo/vouchers';
+import { auditOrders } from '../../src/orders/audit';
+import { auditSelling } from '../../src/selling/audit';
 import { readSettings } from '../../src/settings';
 import { scratchFolder } from '../support/database';
 import { startServer, TRANSFER_SETTINGS } from '../support/server';
@@ -21,6 +24,19 @@ test('the sample marketplace has something on every screen, and its books add up
   const signIn = async (email) =>
     server.as((await server.post('/auth/login', { email, password: SIGN_INS.password })).body.token);
 
+  for (const categoryId of CATEGORY_IDS) {
+    expect((await server.get(`/products?categoryId=${categoryId}`)).body.total).toBeGreaterThan(20);
+  }
+  for (const q of ['cay bardagi', 'matkap', 'vida', 'havlu', 'zeytinyağı', 'çadır', 'defter', 'şampuan', 'deterjan']) {
+    const { items } = (await server.get(`/products?q=${encodeURIComponent(q)}`)).body;
+    expect(items.length, q).toBeGreaterThan(3);
+    expect((await server.app.inject(items[0].photo)).statusCode).toBe(200);
+    expect(
+      items.some((item) => item.rating !== null),
+      q,
+    ).toBe(true);
+  }
+
   const buyer = await signIn(SIGN_INS.buyer);
   const { items: orders } = (await buyer.get('/orders')).body;
   expect(new Set(orders.map((order) => order.status))).toEqual(new Set(SHIPMENT_STATUSES));
@@ -31,6 +47,8 @@ test('the sample marketplace has something on every screen, and its books add up
   expect((await seller.get('/seller/questions')).body.unanswered).toBe(3);
   const { items: payouts } = (await seller.get('/seller/payouts')).body;
   expect(payouts.map((payout) => payout.status)).toEqual(['scheduled', 'paid', 'paid']);
+
+  expect([...(await auditOrders(server.db)), ...(await auditSelling(server.db))]).toEqual([]);
 });
 
 test('the demo takes neither the real database nor the real bank from the environment', () => {

@@ -1,4 +1,5 @@
-import { truncateSync } from 'node:fs';
+import { readFileSync, truncateSync } from 'node:fs';
+import { join } from 'node:path';
 import { formatLira } from '@toptan/contract/money';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
@@ -130,7 +131,7 @@ describe('a fault is named by its line, and nothing is written', () => {
     [6, '8,69E+12', /cut the barcode to 8,69E\+12/],
     [3, 'Oyuncak', /category "Oyuncak" is none of Hırdavat/],
     [3, '', /needs a category.*--category/],
-    [1, 'x'.repeat(301), /title is over 300 characters/],
+    [6, '9'.repeat(65), /barcode is over 64 characters/],
     [1, 'Ã‡ay BardaÄŸÄ±', /garbled by a wrong encoding/],
     [1, 'Çay\u001b[32m', /control character/],
     [1, '"Çay', /never closed/],
@@ -228,4 +229,12 @@ test('a file that is no list, or past the limits, is refused whole', async () =>
   expect((await load('')).err).toBe('The file is empty.');
   expect((await load(['Un;5', 'Tuz;7'])).err).toContain('Found no header');
   expect((await load(lines([HEADER]))).err).toContain('no products');
+});
+
+test('a workbook that would unpack past the limit is refused unopened', async () => {
+  const { loadWorkbook, importFile, write, folder } = await startImporting();
+  await loadWorkbook({ Liste: ROWS });
+  const zip = readFileSync(join(folder, 'list.xlsx'));
+  zip.writeUInt32LE(MAX_FILE_BYTES, zip.lastIndexOf('PK\x01\x02') + 24);
+  expect((await importFile(write(zip, 'huge.xlsx'))).err).toMatch(/over \d+ MB unpacked/);
 });
