@@ -18,11 +18,13 @@ export interface Tally {
 }
 
 const NO_OFFER = -1;
+const ANY = -1;
+const MAX_PRICE = 2 ** 31 - 1;
 
 /** Makes the function that finds where a product's best offer within the filters starts. */
 export function offerFinder({ offers }: SearchIndex, filters: Filters): (slot: number) => number {
   const { values, starts, ends } = offers;
-  const { minPrice = 0, maxPrice = Infinity, inStock, variantIds } = filters;
+  const { minPrice = 0, maxPrice = MAX_PRICE, inStock = false, variantIds } = filters;
   return (slot) => {
     for (let offer = starts[slot]!; offer < ends[slot]!; offer += OFFER_SIZE) {
       const price = values[offer + PRICE]!;
@@ -33,45 +35,60 @@ export function offerFinder({ offers }: SearchIndex, filters: Filters): (slot: n
   };
 }
 
-/** 1 for each brand id that the filter lets through. */
-function allowedBrands({ brands }: SearchIndex, names: string[] = []): Uint8Array {
+/** 1 for each brand id that the filter lets through, if there is a filter. */
+function allowedBrands({ brands }: SearchIndex, names: string[] = []): Uint8Array | undefined {
   const ticked = names.filter((name) => name.trim() !== '');
-  const allowed = new Uint8Array(brands.all.length).fill(ticked.length === 0 ? 1 : 0);
+  if (ticked.length === 0) return undefined;
+  const allowed = new Uint8Array(brands.all.length);
   for (const brand of ticked.map((name) => brands.named(name))) if (brand) allowed[brand.id] = 1;
   return allowed;
 }
 
-/** Filters and counts the matching products in one pass. */
-export function tally(index: SearchIndex, matches: Uint32Array, filters: Filters): Tally {
-  const { storeIds, brandIds, categories: categoryOf } = index;
-  const { values, starts, ends } = index.offers;
-  const { storeId, inStock, minPrice, maxPrice, variantIds } = filters;
-  const category = filters.categoryId ? CATEGORY_IDS.indexOf(filters.categoryId) : -1;
-  const allowed = allowedBrands(index, filters.brand);
-  const offerOf = offerFinder(index, filters);
-  const anyOfferWillDo = minPrice === undefined && maxPrice === undefined && !inStock && !variantIds;
+/** Whether a product's cheapest variant in stock is the one to show, whatever its price. */
+export const anyOfferWillDo = ({ minPrice, maxPrice, inStock, variantIds }: Filters): boolean =>
+  minPrice === undefined && maxPrice === undefined && !inStock && !variantIds;
 
-  const hits = new Uint32Array(matches.length);
-  const brands = new Int32Array(allowed.length);
+/** Filters and counts products in one pass. */
+function scan(index: SearchIndex, slots: Uint32Array, filters: Filters): Tally {
+  const { storeIds, brandIds, categories: categoryOf, lowestPrices, highestPrices } = index.columns;
+  const { values, starts, ends } = index.offers;
+  const [storeId, inStock] = [filters.storeId ?? ANY, filters.inStock === true];
+  const category = filters.categoryId ? CATEGORY_IDS.indexOf(filters.categoryId) : ANY;
+  const allowed = allowedBrands(index, filters.brand);
+  const offerOf = anyOfferWillDo(filters) ? undefined : offerFinder(index, filters);
+
+  const hits = new Uint32Array(slots.length);
+  const brands = new Int32Array(index.brands.all.length);
   const categories = new Int32Array(CATEGORY_IDS.length);
-  let [total, min, max] = [0, 0x7fffffff, 0];
-  for (let place = 0; place < matches.length; place++) {
-    const slot = matches[place]!;
-    if (storeId !== undefined && storeIds[slot] !== storeId) continue;
-    const inBrand = allowed[brandIds[slot]!] === 1;
-    const inCategory = category < 0 || categoryOf[slot] === category;
+  let total = 0;
+  let min = MAX_PRICE;
+  let max = 0;
+  for (let place = 0; place < slots.length; place++) {
+    const slot = slots[place]!;
+    if (storeId !== ANY && storeIds[slot] !== storeId) continue;
+    const inBrand = allowed === undefined || allowed[brandIds[slot]!] === 1;
+    const inCategory = category === ANY || categoryOf[slot] === category;
     if (!inBrand && !inCategory) continue;
-    if (inBrand && inCategory) {
+    if (inBrand && inCategory && (lowestPrices[slot]! < min || highestPrices[slot]! > max)) {
       for (let offer = starts[slot]!; offer < ends[slot]!; offer += OFFER_SIZE) {
         if (inStock && values[offer + IN_STOCK] === 0) break;
         min = Math.min(min, values[offer + PRICE]!);
         max = Math.max(max, values[offer + PRICE]!);
       }
     }
-    if (!anyOfferWillDo && offerOf(slot) === NO_OFFER) continue;
+    if (offerOf !== undefined && offerOf(slot) === NO_OFFER) continue;
     if (inBrand) categories[categoryOf[slot]!]!++;
     if (inCategory) brands[brandIds[slot]!]!++;
     if (inBrand && inCategory) hits[total++] = slot;
   }
   return { hits: hits.subarray(0, total), brands, categories, price: max > 0 ? { min, max } : null };
+}
+
+export function tally(index: SearchIndex, matches: Uint32Array, filters: Filters): Tally {
+  const { categoryId, brand, storeId } = filters;
+  const browsing = matches === index.visible.slots && !brand && storeId === undefined && anyOfferWillDo(filters);
+  if (!browsing || !categoryId) return scan(index, matches, filters);
+  // A whole category: the others need only be counted, and their shelves know how long they are.
+  const { slots } = index.shelves[CATEGORY_IDS.indexOf(categoryId)]!;
+  return { ...scan(index, slots, {}), categories: Int32Array.from(index.shelves, (shelf) => shelf.slots.length) };
 }

@@ -14,9 +14,14 @@ export const categoryCounts = ({ categories }: Tally): FilterChoices['categories
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);
 
-/** The brands that have a matching product, in alphabetical order. */
-export const matchingBrands = (index: SearchIndex, { brands }: Tally): Brand[] =>
-  index.brands.alphabetical().filter((brand) => brands[brand.id]! > 0);
+/** The brands that have a matching product, from Z to A: in a selection, the last place wins a tie. */
+export function matchingBrands({ brands }: SearchIndex, counts: Tally): Brand[] {
+  const [ids, matching] = [brands.alphabetical(), [] as Brand[]];
+  for (let place = ids.length - 1; place >= 0; place--) {
+    if (counts.brands[ids[place]!]! > 0) matching.push(brands.all[ids[place]!]!);
+  }
+  return matching;
+}
 
 /** The `limit` of `brands` with the most products, then the ticked ones that aren't among them. */
 export function brandCounts(
@@ -29,7 +34,7 @@ export function brandCounts(
   const countOf = (brand: Brand | undefined): number => (brand ? counts.brands[brand.id]! : 0);
   const keys = new Float64Array(brands.length);
   brands.forEach((brand, place) => (keys[place] = -countOf(brand)));
-  const leading = placesRanked(keys, 0, limit, (a, b) => a - b).map((place) => brands[place]!);
+  const leading = placesRanked({ keys, tieBreak: (a, b) => b - a }, 0, limit).map((place) => brands[place]!);
   const listed = new Map(leading.map((brand) => [brand.key, { name: brand.name, count: countOf(brand) }]));
   for (const name of ticked) {
     const [key, brand] = [nameKey(name), index.brands.named(name)];
@@ -41,12 +46,12 @@ export function brandCounts(
 function storeCounts(index: SearchIndex, hits: Uint32Array, ticked: number | undefined): FilterChoices['stores'] {
   const counts = new Map<number, { count: number }>();
   for (const slot of hits) {
-    const store = counts.get(index.storeIds[slot]!);
+    const store = counts.get(index.columns.storeIds[slot]!);
     if (store) store.count++;
-    else counts.set(index.storeIds[slot]!, { count: 1 });
+    else counts.set(index.columns.storeIds[slot]!, { count: 1 });
   }
   // Only a store that buyers can see is named.
-  const isOpen = (id: number): boolean => index.allSlots().some((slot) => index.storeIds[slot] === id);
+  const isOpen = (id: number): boolean => index.visible.slots.some((slot) => index.columns.storeIds[slot] === id);
   if (ticked !== undefined && !counts.has(ticked) && isOpen(ticked)) counts.set(ticked, { count: 0 });
   return [...counts]
     .map(([id, { count }]) => ({ id, name: index.storeNames.get(id) ?? '', count }))

@@ -30,10 +30,7 @@ type Slots = RoaringBitmap32;
 function matchReading(field: Field, { steps }: Reading, within: Slots | undefined, atStart = false): Slots {
   let candidates = within;
   for (const step of steps) {
-    if (step.need !== 'required' || candidates?.isEmpty) continue;
-    const having = field.having(step.words);
-    if (candidates) having.andInPlace(candidates);
-    candidates = having;
+    if (step.need === 'required' && !candidates?.isEmpty) candidates = field.having(step.words, candidates);
   }
   if (candidates!.isEmpty) return new RoaringBitmap32();
   if (steps.length === 1 && !atStart) return candidates!;
@@ -63,8 +60,12 @@ export function matchTerms(index: SearchIndex, terms: ExpandedTerm[], reach: Rea
   const required = terms.filter((term) => !term.optional);
   if (required.some((term) => term.readings.length === 0)) return new RoaringBitmap32();
   let found: Slots | undefined;
+  const done = new Set<string>();
   // Words go first: they leave fewer products in which to check the order of a number's parts.
   for (const term of required.sort((a, b) => Number(a.hasNumber) - Number(b.hasNumber))) {
+    const key = term.tokens.map((token) => token.key).join(' ');
+    if (done.has(key)) continue;
+    done.add(key);
     found = matchTerm(index, term, reach, found);
     if (found.isEmpty) break;
   }
@@ -73,7 +74,7 @@ export function matchTerms(index: SearchIndex, terms: ExpandedTerm[], reach: Rea
 
 /** A query of signs alone, such as `*`, finds the titles that have those signs. */
 function matchSigns(index: SearchIndex, signs: string): Uint32Array {
-  const all = index.allSlots();
+  const all = index.visible.slots;
   return signs === '' ? all : all.filter((slot) => index.tiles[slot]!.title.includes(signs));
 }
 

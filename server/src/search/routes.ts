@@ -3,6 +3,7 @@ import type { Routes } from '../http/api';
 import { findBarcode } from './barcodes';
 import { openLiveIndex } from './index/freshness';
 import { searchFilterChoices, searchProducts } from './search';
+import { serializePage } from './serializer';
 import { suggest } from './suggestions';
 
 export const searchRoutes: Routes = async (api, market) => {
@@ -11,6 +12,7 @@ export const searchRoutes: Routes = async (api, market) => {
 
   api.route({
     ...searchRoute,
+    serializerCompiler: () => serializePage,
     handler: async ({ query }) => {
       const bearers = await findBarcode(market.db, query.q ?? '');
       return searchProducts(await live.current(), query, bearers);

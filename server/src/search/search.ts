@@ -4,11 +4,11 @@ import { RoaringArenaAllocator } from 'roaring-wasm';
 import type { BarcodeBearer } from './barcodes';
 import { offerFinder, tally, type Filters } from './counting';
 import { brandCounts, categoryCounts, filterChoicesOf, matchingBrands } from './facets';
-import { PRICE, type SearchIndex } from './index/search-index';
+import type { SearchIndex } from './index/search-index';
 import { matchQuery, REACHES, type Reach } from './matching';
 import { expand } from './query/expand';
-import { relevanceCosts } from './ranking/relevance';
 import { placesRanked } from './selection';
+import { orderOf } from './sorting';
 import { suggestSpelling } from './typos';
 import { understand, type Understanding } from './understanding';
 import { filterToDrop, wordToDrop } from './way-out';
@@ -29,19 +29,6 @@ function find(index: SearchIndex, request: SearchQuery, bearers: BarcodeBearer[]
   return { query: expand(index, ''), matches: Uint32Array.from(scanned), corrected: false, filters, reaches };
 }
 
-/** A number for each hit, the lowest for the one that comes first. */
-function sortKeys(index: SearchIndex, found: Found, hits: Uint32Array, sort: SearchQuery['sort']): Float64Array {
-  const offerOf = offerFinder(index, found.filters);
-  if (sort === undefined || sort === 'relevance') return relevanceCosts(index, found, hits, offerOf);
-  const keys = new Float64Array(hits.length);
-  const [{ values }, sign] = [index.offers, sort === 'price_asc' ? 1 : -1];
-  for (let place = 0; place < hits.length; place++) {
-    const slot = hits[place]!;
-    keys[place] = sign * (sort === 'newest' ? index.createdAt[slot]! : values[offerOf(slot) + PRICE]!);
-  }
-  return keys;
-}
-
 function wayOutOf(index: SearchIndex, { query, matches, filters, reaches }: Found): SearchPage['wayOut'] {
   const totalOf = (text: string): number =>
     tally(index, matchQuery(index, expand(index, text), reaches), filters).hits.length;
@@ -51,18 +38,12 @@ function wayOutOf(index: SearchIndex, { query, matches, filters, reaches }: Foun
 /** One page of products, with the total and the counts. */
 export const searchProducts = (index: SearchIndex, request: SearchQuery, bearers: BarcodeBearer[]): SearchPage =>
   new RoaringArenaAllocator().with(() => {
-    const { page = 1, sort } = request;
+    const { page = 1, sort = 'relevance' } = request;
     const found = find(index, request, bearers);
     const { query, matches, filters, corrected } = found;
     const counts = tally(index, matches, filters);
     const { hits } = counts;
-    const newerFirst = (a: number, b: number): number => index.productIds[hits[b]!]! - index.productIds[hits[a]!]!;
-    const places = placesRanked(
-      sortKeys(index, found, hits, sort),
-      (page - 1) * PAGE_SIZE,
-      page * PAGE_SIZE,
-      newerFirst,
-    );
+    const places = placesRanked(orderOf(index, found, hits, sort), (page - 1) * PAGE_SIZE, page * PAGE_SIZE);
     const offerOf = offerFinder(index, filters);
     return {
       items: places.map((place) => index.summaryOf(hits[place]!, offerOf(hits[place]!))),

@@ -2,8 +2,6 @@ import { CATEGORY_IDS, CATEGORY_NAMES } from '@toptan/contract/categories';
 import { MAX_QUERY_LENGTH, type Suggestions } from '@toptan/contract/search';
 import { compareNames, nameKey } from '@toptan/contract/text';
 import { RoaringArenaAllocator } from 'roaring-wasm';
-import { tally } from './counting';
-import { categoryCounts } from './facets';
 import { AFTER_BREAK, wordIdOf } from './index/field';
 import type { SearchIndex } from './index/search-index';
 import { commonSpelling, type Word } from './index/vocabulary';
@@ -64,17 +62,17 @@ export function suggest(index: SearchIndex, text: string): Suggestions {
   const sought = nameKey(text);
   if (sought === '') return { completions: [], brands: [], categories: [] };
   const beginsWord = (key: string): boolean => key.startsWith(sought) || key.includes(` ${sought}`);
-  const categories = CATEGORY_IDS.filter((id) => Object.values(CATEGORY_NAMES[id]).map(nameKey).some(beginsWord));
   return {
     completions: new RoaringArenaAllocator().with(() => completionsOf(index, text)),
     brands: index.brands
       .alphabetical()
+      .map((id) => index.brands.all[id]!)
       .filter((brand) => brand.products > 0 && beginsWord(brand.key))
       .sort((a, b) => Number(b.key === sought) - Number(a.key === sought) || b.products - a.products)
       .slice(0, MAX_BRANDS)
       .map(({ name, products }) => ({ name, count: products })),
-    categories: (categories.length > 0 ? categoryCounts(tally(index, index.allSlots(), {})) : []).filter(({ id }) =>
-      categories.includes(id),
+    categories: CATEGORY_IDS.map((id, place) => ({ id, count: index.shelves[place]!.slots.length })).filter(
+      ({ id, count }) => count > 0 && Object.values(CATEGORY_NAMES[id]).map(nameKey).some(beginsWord),
     ),
   };
 }

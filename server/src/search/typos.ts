@@ -34,8 +34,8 @@ function respellings(
     .slice(0, MAX_CANDIDATES)
     .map(({ key, odds }) => {
       const [words, forms] = [vocabulary.withKeys([key]), vocabulary.formsOf(key)];
-      const [found, exact] = [names.having(forms).orInPlace(details.having(forms)), names.having(words)];
-      if (within) for (const slots of [found, exact]) slots.andInPlace(within);
+      const found = names.having(forms, within).orInPlace(details.having(forms, within));
+      const exact = names.having(words, within);
       return { term, spelling: commonSpelling(words), found, likelihood: odds * (exact.size + found.size / 10) };
     })
     .filter(({ found }) => !found.isEmpty);

@@ -18,7 +18,7 @@ export class Brands {
   readonly all: Brand[] = [];
   private readonly byKey = new Map<string, Brand>();
   private readonly bySpelling = new Map<string, Brand>();
-  private sorted: Brand[] | undefined;
+  private sorted: number[] | undefined;
 
   constructor() {
     this.intern('');
@@ -28,9 +28,12 @@ export class Brands {
     return this.byKey.get(nameKey(name));
   }
 
-  /** Without the empty brand. */
-  alphabetical(): Brand[] {
-    return (this.sorted ??= this.all.slice(NO_BRAND + 1).sort((a, b) => compareNames(a.name, b.name)));
+  /** The ids of all but the empty brand. */
+  alphabetical(): number[] {
+    return (this.sorted ??= this.all
+      .slice(NO_BRAND + 1)
+      .sort((a, b) => compareNames(a.name, b.name))
+      .map((brand) => brand.id));
   }
 
   /** Records that one product more or fewer spells its brand so, and returns the brand's id. */

@@ -19,9 +19,14 @@ export class Field {
 
   constructor(private readonly vocabulary: Vocabulary) {}
 
-  /** The slots of the products that have any of the words. */
-  having(words: Word[]): RoaringBitmap32 {
-    return RoaringBitmap32.orMany(words.map((word) => this.postings[word.id]));
+  /** The slots, among `within`, of the products that have any of the words. */
+  having(words: Word[], within?: RoaringBitmap32): RoaringBitmap32 {
+    const postings: RoaringBitmap32[] = [];
+    for (const { id } of words) if (this.postings[id]) postings.push(this.postings[id]);
+    if (within && postings.length === 1) return RoaringBitmap32.and(postings[0]!, within);
+    const slots = RoaringBitmap32.orMany(postings);
+    if (within) slots.andInPlace(within);
+    return slots;
   }
 
   /** Replaces a product's texts. */
@@ -50,7 +55,7 @@ export class Field {
     tokens.forEach(({ text, gap }, place) => {
       const word = this.vocabulary.intern(text);
       const next = tokens[place + 1];
-      const opensCode = gap !== '' && next?.gap === '' && /\d/.test(next.text);
+      const opensCode = gap !== '' && next?.gap === '' && /\p{N}/u.test(next.text);
       const flags = (endsPhrase(gap) ? AFTER_BREAK : 0) | (word.isUnit && afterNumber && !opensCode ? AS_UNIT : 0);
       stored.push((word.id << FLAG_BITS) | flags);
       afterNumber = word.isNumber;

@@ -1,14 +1,15 @@
 import { meanRating, thumbnailPath } from '@toptan/contract/catalogue';
 import { CATEGORY_IDS, CATEGORY_NAMES } from '@toptan/contract/categories';
 import type { ProductSummary } from '@toptan/contract/search';
-import { RoaringBitmap32 } from 'roaring-wasm';
 import { photoNamesOf } from '../../catalogue/photo-names';
 import { Thesaurus } from '../query/thesaurus';
 import { Brands } from './brands';
+import { Columns } from './columns';
 import { Field } from './field';
-import { IntLists, withRoom } from './int-lists';
+import { IntLists } from './int-lists';
 import type { ListedVariant, Listing } from './listings';
-import { Vocabulary } from './vocabulary';
+import { SlotSet } from './slot-set';
+import { NO_WORD, Vocabulary } from './vocabulary';
 
 /** An offer is a variant as three integers in `SearchIndex.offers`, at these distances from its start. */
 export const PRICE = 0;
@@ -43,29 +44,20 @@ export class SearchIndex {
   readonly brands = new Brands();
   /** Each product's variants: those in stock first, then the cheapest first. */
   readonly offers = new IntLists();
+  readonly visible = new SlotSet();
+  /** The visible products of each category, in the order of CATEGORY_IDS. */
+  readonly shelves = CATEGORY_IDS.map(() => new SlotSet());
   readonly tiles: (Tile | undefined)[] = [];
   storeNames = new Map<number, string>();
   thesaurus = new Thesaurus([]);
 
-  productIds = new Int32Array(0);
-  storeIds = new Int32Array(0);
-  brandIds = new Int32Array(0);
-  /** Places in CATEGORY_IDS. */
-  categories = new Uint8Array(0);
-  createdAt = new Float64Array(0);
-  appeal = new Float64Array(0);
+  readonly columns = new Columns();
 
   /** Counts the updates, so that what was worked out from the index can tell when it is stale. */
   version = 0;
 
   /** A product keeps its slot while it is hidden, so slots stay in the order in which products were first seen. */
   private readonly slotOfProduct = new Map<number, number>();
-  private readonly visible = new RoaringBitmap32();
-  private visibleSlots: Uint32Array | undefined;
-
-  allSlots(): Uint32Array {
-    return (this.visibleSlots ??= this.visible.toUint32Array());
-  }
 
   slotOf(productId: number): number | undefined {
     const slot = this.slotOfProduct.get(productId);
@@ -78,10 +70,14 @@ export class SearchIndex {
     if (slot === undefined && !listing) return;
     slot ??= this.newSlot(productId);
     const old = this.tiles[slot];
+    const oldShelf = old && this.shelves[this.columns.categories[slot]!];
     if (old) this.brands.count(old.brand, -1);
     if (listing) this.fill(slot, listing);
     else this.empty(slot);
-    if (listing ? this.visible.tryAdd(slot) : this.visible.delete(slot)) this.visibleSlots = undefined;
+    this.visible.put(slot, listing !== undefined);
+    const shelf = listing && this.shelves[this.columns.categories[slot]!];
+    if (shelf !== oldShelf) oldShelf?.put(slot, false);
+    shelf?.put(slot, true);
     this.version++;
   }
 
@@ -90,15 +86,15 @@ export class SearchIndex {
     const { title, brand, photo, rating } = this.tiles[slot]!;
     const { values } = this.offers;
     return {
-      id: this.productIds[slot]!,
+      id: this.columns.productIds[slot]!,
       variantId: values[offer + VARIANT_ID]!,
       title,
       brand,
-      categoryId: CATEGORY_IDS[this.categories[slot]!]!,
+      categoryId: CATEGORY_IDS[this.columns.categories[slot]!]!,
       price: values[offer + PRICE]!,
       photo: photo === undefined ? null : thumbnailPath(photo),
-      storeId: this.storeIds[slot]!,
-      storeName: this.storeNames.get(this.storeIds[slot]!) ?? '',
+      storeId: this.columns.storeIds[slot]!,
+      storeName: this.storeNames.get(this.columns.storeIds[slot]!) ?? '',
       rating,
       inStock: values[offer + IN_STOCK] === 1,
     };
@@ -107,13 +103,8 @@ export class SearchIndex {
   private newSlot(productId: number): number {
     const slot = this.slotOfProduct.size;
     this.slotOfProduct.set(productId, slot);
-    this.productIds = withRoom(this.productIds, slot + 1);
-    this.storeIds = withRoom(this.storeIds, slot + 1);
-    this.brandIds = withRoom(this.brandIds, slot + 1);
-    this.categories = withRoom(this.categories, slot + 1);
-    this.createdAt = withRoom(this.createdAt, slot + 1);
-    this.appeal = withRoom(this.appeal, slot + 1);
-    this.productIds[slot] = productId;
+    this.columns.makeRoomFor(slot);
+    this.columns.productIds[slot] = productId;
     return slot;
   }
 
@@ -126,11 +117,18 @@ export class SearchIndex {
     const offers: number[] = [];
     for (const { price, stock, id } of variants.sort(preferredFirst)) offers.push(price, Number(stock > 0), id);
     this.offers.set(slot, offers);
-    this.storeIds[slot] = product.storeId;
-    this.brandIds[slot] = this.brands.count(brand, 1);
-    this.categories[slot] = CATEGORY_IDS.indexOf(categoryId);
-    this.createdAt[slot] = product.createdAt;
-    this.appeal[slot] = appealOf(product, photo !== undefined);
+    const { columns } = this;
+    const prices = variants.map((variant) => variant.price);
+    columns.inStock[slot] = offers[IN_STOCK]!;
+    columns.shownPrices[slot] = offers[PRICE]!;
+    columns.lowestPrices[slot] = Math.min(...prices);
+    columns.highestPrices[slot] = Math.max(...prices);
+    columns.titleLengths[slot] = Math.min(255, this.names.tokens.get(slot).indexOf(NO_WORD));
+    columns.storeIds[slot] = product.storeId;
+    columns.brandIds[slot] = this.brands.count(brand, 1);
+    columns.categories[slot] = CATEGORY_IDS.indexOf(categoryId);
+    columns.createdAt[slot] = product.createdAt;
+    columns.appeal[slot] = appealOf(product, photo !== undefined);
   }
 
   private empty(slot: number): void {

@@ -2,6 +2,7 @@ import { fold } from '@toptan/contract/text';
 import { formsOf, type Usage } from '../text/endings';
 import { isNumber, spellingOf } from '../text/tokens';
 import { unitNamed } from '../text/units';
+import { withRoom } from './int-lists';
 
 /** One spelling of a word or a number. maşa and masa are two words with one key. */
 export interface Word {
@@ -46,6 +47,7 @@ export class Vocabulary {
   private readonly byKey = new Map<string, Word[]>();
   private readonly byOpening = new Map<string, Word[]>();
   private readonly byLength: KeysOfLength[] = [];
+  private marks = new Int32Array(0);
 
   /** The word for a token as it was written, added if it is new. */
   intern(token: string): Word {
@@ -68,7 +70,8 @@ export class Vocabulary {
       letterSets.push(letterSet(key));
     }
     addTo(this.byKey, key, word);
-    for (const opening of new Set([key.slice(0, 1), key.slice(0, 2)])) addTo(this.byOpening, opening, word);
+    for (const opening of new Set([key.slice(0, 1), key.slice(0, 2), key.slice(0, 3)]))
+      addTo(this.byOpening, opening, word);
     return word;
   }
 
@@ -79,7 +82,12 @@ export class Vocabulary {
   }
 
   beginningWith(prefix: string): Word[] {
-    return this.byOpening.get(prefix.slice(0, 2))?.filter((word) => word.key.startsWith(prefix) && isUsed(word)) ?? [];
+    return this.byOpening.get(prefix.slice(0, 3))?.filter((word) => word.key.startsWith(prefix) && isUsed(word)) ?? [];
+  }
+
+  /** A zero for each word id, in an array that the next call takes back. Searches never overlap. */
+  blankMarks(): Int32Array {
+    return (this.marks = withRoom(this.marks, this.words.length).fill(0));
   }
 
   /** The keys with this many letters. Some may be used no more. */

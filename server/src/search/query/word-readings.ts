@@ -28,7 +28,10 @@ function sameLetters(typed: TypedToken, word: Word): boolean {
 function formReadings(vocabulary: Vocabulary, token: TypedToken, forms: Word[]): Reading[] {
   let alike = forms.filter((word) => sameLetters(token, word));
   const typedPlain = fold(token.spelling) === token.spelling.toLowerCase();
-  if (typedPlain && usesOf(alike) < MEANT_SHARE * usesOf(forms)) alike = forms;
+  const exact = forms.filter((word) => word.key === token.key);
+  const rivals = exact.length > 0 ? exact : forms;
+  const meant = usesOf(rivals.filter((word) => alike.includes(word))) >= MEANT_SHARE * usesOf(rivals);
+  if (typedPlain && !meant) alike = forms;
   const caseless = forms.length > 0 ? [] : withoutCase(token.key).flatMap((stem) => vocabulary.formsOf(stem));
   return [
     single(

@@ -7,7 +7,7 @@ import { COST } from './costs';
 import { Role, roleFinder } from './grammar';
 import type { TitleFit } from './title-fit';
 
-const SAMPLE_SIZE = 200;
+const SAMPLE_SIZE = 150;
 /** A compound's last noun can be this many words on: çay saklama kutusu. */
 const LOOK_AHEAD = 3;
 /** A sampled match's vote halves with each so much cost. */
@@ -19,7 +19,8 @@ export class ThingJudge {
   private readonly roleOf: (wordId: number) => Role;
   /** Words that close a compound with the query's noun in some title, in all their forms: uç, ucu, uçlu for matkap. */
   private readonly accessories = new Set<number>();
-  private readonly categoryCosts: Float64Array;
+  /** By place in CATEGORY_IDS: the fewer of the best matches a category has, the more it costs. */
+  readonly categoryCosts: Float64Array;
 
   /** Learns from a sample of the matches what the noun's accessories are, and where the best matches are filed. */
   constructor(
@@ -31,8 +32,10 @@ export class ThingJudge {
     const votes = new Float64Array(CATEGORY_IDS.length);
     const governors = new Map<number, number>();
     for (const slot of sampleOf(index, matches, SAMPLE_SIZE)) {
-      const [fitCost, modifierCost] = [fit.measure(slot), this.modifierCost()];
-      votes[index.categories[slot]!]! += 2 ** (-(fitCost + modifierCost + COST.perTitleWord * fit.titleLength) / HALVING_COST);
+      const fitCost = fit.measure(slot);
+      const modifierCost = this.modifierCost();
+      votes[index.columns.categories[slot]!]! +=
+        2 ** (-(fitCost + modifierCost + COST.perTitleWord * index.columns.titleLengths[slot]!) / HALVING_COST);
       if (modifierCost !== COST.governed) continue;
       const governor = wordIdOf(index.names.tokens.values[fit.headEnd]!);
       governors.set(governor, (governors.get(governor) ?? 0) + 1);
@@ -48,9 +51,9 @@ export class ThingJudge {
     for (const word of index.vocabulary.withKeys(stems)) this.accessories.add(word.id);
   }
 
-  /** The cost of the signs that the product which `fit` measured last is not the thing itself. */
-  cost(slot: number): number {
-    return this.modifierCost() + this.accessoryCost() + this.categoryCosts[this.index.categories[slot]!]!;
+  /** The cost of the signs, in the title that `fit` measured last, that the product is not the thing itself. */
+  titleCost(): number {
+    return this.modifierCost() + this.accessoryCost();
   }
 
   /** In a Turkish compound the last noun is the thing, so a noun with another after it only says what that is for. */

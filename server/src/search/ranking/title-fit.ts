@@ -1,7 +1,6 @@
 import { wordIdOf } from '../index/field';
-import { withRoom } from '../index/int-lists';
 import type { SearchIndex } from '../index/search-index';
-import { NO_WORD } from '../index/vocabulary';
+import { NO_WORD, type Word } from '../index/vocabulary';
 import type { ExpandedTerm } from '../query/expand';
 import { phraseEnd, type Reading } from '../query/reading';
 import { COST } from './costs';
@@ -10,24 +9,22 @@ import { COST } from './costs';
 interface Cue {
   term: number;
   phrase: Reading['steps'] | undefined;
+  firstWords: Word[];
   cost: number;
 }
 
 /** Cues are bits of one integer. A query with more is so long that its first terms settle the order. */
 const MAX_CUES = 31;
 
-/** For each word id, the cues that can start with it. Shared between searches, which never overlap, and left zeroed. */
-let cuesByWord = new Int32Array(0);
-
-/** Measures how well titles fit a query's terms. Call `release` when done. */
+/** Measures how well titles fit a query's terms. */
 export class TitleFit {
   /** Where the query's last word stands in the title last measured: `headEnd` is 0 if it doesn't. */
   headStart = 0;
   headEnd = 0;
-  titleLength = 0;
 
   private readonly cues: Cue[] = [];
-  private readonly marked: Reading[] = [];
+  /** For each word id, the cues that can start with it. */
+  private readonly cuesByWord: Int32Array;
   private readonly missCosts: number[] = [];
   private readonly head: number;
   private readonly costs: Float64Array;
@@ -37,7 +34,7 @@ export class TitleFit {
     private readonly index: SearchIndex,
     terms: ExpandedTerm[],
   ) {
-    cuesByWord = withRoom(cuesByWord, index.vocabulary.words.length);
+    this.cuesByWord = index.vocabulary.blankMarks();
     for (const [term, { readings, optional }] of terms.entries()) {
       if (term > 0 && this.cues.length + readings.length > MAX_CUES) break;
       this.missCosts.push(optional ? COST.optionalWordMissing : COST.outsideName);
@@ -51,38 +48,47 @@ export class TitleFit {
 
   private addCue(term: number, reading: Reading, alone: boolean): void {
     const { steps, departure } = reading;
-    for (const word of steps[0]!.words) cuesByWord[word.id]! |= 1 << this.cues.length;
+    for (const word of steps[0]!.words) this.cuesByWord[word.id]! |= 1 << this.cues.length;
     const cost = alone && departure === 'ending' ? COST.loneWordEnding : COST.departure[departure];
-    this.cues.push({ term, phrase: steps.length > 1 ? steps : undefined, cost });
-    this.marked.push(reading);
+    this.cues.push({ term, phrase: steps.length > 1 ? steps : undefined, firstWords: steps[0]!.words, cost });
   }
 
-  release(): void {
-    for (const { steps } of this.marked) for (const word of steps[0]!.words) cuesByWord[word.id] = 0;
+  /** The products in which the last ranked term may be a finished word, and the least that it costs in all others. */
+  lastTermFloor(): { cheaper: Uint32Array; floor: number } {
+    const term = this.missCosts.length - 1;
+    const cues = this.cues.filter((cue) => cue.term === term);
+    const [cheap, dear] = [
+      cues.filter(({ cost }) => cost < COST.soldOut),
+      cues.filter(({ cost }) => cost >= COST.soldOut),
+    ];
+    return {
+      cheaper: this.index.names.having(cheap.flatMap((cue) => cue.firstWords)).toUint32Array(),
+      floor: Math.min(this.missCosts[term]!, ...dear.map((cue) => cue.cost)),
+    };
   }
 
   /** Whether a word of the query can be this token. */
   isAsked(token: number): boolean {
-    return cuesByWord[wordIdOf(token)] !== 0;
+    return this.cuesByWord[wordIdOf(token)] !== 0;
   }
 
   /** The cost of each term's best reading in the product's title and brand, and of terms that stand apart. */
   measure(slot: number): number {
     const { values, starts, ends: slotEnds } = this.index.names.tokens;
-    const { cues, costs, ends, head, missCosts } = this;
-    const [marks, terms, first, last] = [cuesByWord, costs.length, starts[slot]!, slotEnds[slot]!];
+    const { cues, costs, ends, head, missCosts, cuesByWord } = this;
+    const terms = costs.length;
     for (let term = 0; term < terms; term++) {
       costs[term] = missCosts[term]!;
       ends[term] = -1;
     }
-    let titleEnd = -1;
+    let inTitle = true;
     let inOrder = 0;
     let swapped = 0;
     this.headEnd = 0;
-    for (let at = first; at < last; at++) {
+    for (let at = starts[slot]!, last = slotEnds[slot]!; at < last; at++) {
       const token = values[at]!;
-      if (token === NO_WORD && titleEnd < 0) titleEnd = at;
-      for (let bits = marks[wordIdOf(token)]!; bits !== 0; bits &= bits - 1) {
+      if (token === NO_WORD) inTitle = false;
+      for (let bits = cuesByWord[wordIdOf(token)]!; bits !== 0; bits &= bits - 1) {
         const { term, phrase, cost } = cues[31 - Math.clz32(bits & -bits)]!;
         const end = phrase ? phraseEnd(phrase, values, at) : at + 1;
         if (end === 0) continue;
@@ -90,7 +96,7 @@ export class TitleFit {
         const follows = term > 0 && (ends[term - 1] === at || ends[term - 1] === end);
         if (follows) inOrder |= 1 << term;
         if (term + 1 < terms && ends[term + 1] === at) swapped |= 2 << term;
-        if (term === head && titleEnd < 0 && (cost < costs[term]! || (follows && cost === costs[term]))) {
+        if (term === head && inTitle && (cost < costs[term]! || (follows && cost === costs[term]))) {
           this.headStart = at;
           this.headEnd = end;
         }
@@ -98,7 +104,6 @@ export class TitleFit {
         ends[term] = end;
       }
     }
-    this.titleLength = titleEnd - first;
     let total = costs[0]!;
     for (let term = 1; term < terms; term++) {
       total += costs[term]! + (inOrder & (1 << term) ? 0 : swapped & (1 << term) ? COST.swapped : COST.apart);

@@ -62,5 +62,5 @@ const CASE_ENDINGS = [/n?[dt][ae]n?$/, /n?[iu]n$/, /[ny]?[aeiu]$/, /y?l[ae]$/];
 /** What a word may be without a case ending, as in mutfakta or matkabın. Titles seldom have one; buyers may. */
 export const withoutCase = (key: string): string[] =>
   CASE_ENDINGS.map((ending) => key.replace(ending, ''))
-    .filter((stem) => stem !== key && stem.length >= 3)
+    .filter((stem) => stem !== key && stem.length >= 4)
     .flatMap((stem) => [stem, stem.replace(/[bdg]$/, (soft) => HARDENED[soft]!)]);
