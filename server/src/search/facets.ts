@@ -2,7 +2,6 @@ import { CATEGORY_IDS } from '@toptan/contract/categories';
 import type { BrandCount, FilterChoices } from '@toptan/contract/search';
 import { compareNames, nameKey } from '@toptan/contract/text';
 import { tally, type Filters, type Tally } from './counting';
-import type { Brand } from './index/brands';
 import { IN_STOCK, OFFER_SIZE, PRICE, type SearchIndex } from './index/search-index';
 import { placesRanked } from './selection';
 
@@ -14,31 +13,30 @@ export const categoryCounts = ({ categories }: Tally): FilterChoices['categories
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);
 
-/** The brands that have a matching product, from Z to A: in a selection, the last place wins a tie. */
-export function matchingBrands({ brands }: SearchIndex, counts: Tally): Brand[] {
-  const [ids, matching] = [brands.alphabetical(), [] as Brand[]];
-  for (let place = ids.length - 1; place >= 0; place--) {
-    if (counts.brands[ids[place]!]! > 0) matching.push(brands.all[ids[place]!]!);
-  }
+/** The ids of the brands that have a matching product, from Z to A: a selection is quickest if later places win ties. */
+export function matchingBrands({ brands }: SearchIndex, { brands: counts }: Tally): number[] {
+  const ids = brands.alphabetical();
+  const matching: number[] = [];
+  for (let place = ids.length - 1; place >= 0; place--) if (counts[ids[place]!]! > 0) matching.push(ids[place]!);
   return matching;
 }
 
-/** The `limit` of `brands` with the most products, then the ticked ones that aren't among them. */
+/** The `limit` of the brands `ids` with the most products, then the ticked ones that aren't among them. */
 export function brandCounts(
-  index: SearchIndex,
-  counts: Tally,
-  brands: Brand[],
+  { brands }: SearchIndex,
+  { brands: counts }: Tally,
+  ids: number[],
   limit: number,
   ticked: string[] = [],
 ): BrandCount[] {
-  const countOf = (brand: Brand | undefined): number => (brand ? counts.brands[brand.id]! : 0);
-  const keys = new Float64Array(brands.length);
-  brands.forEach((brand, place) => (keys[place] = -countOf(brand)));
-  const leading = placesRanked({ keys, tieBreak: (a, b) => b - a }, 0, limit).map((place) => brands[place]!);
-  const listed = new Map(leading.map((brand) => [brand.key, { name: brand.name, count: countOf(brand) }]));
+  const keys = new Float64Array(ids.length);
+  for (let place = 0; place < ids.length; place++) keys[place] = -counts[ids[place]!]!;
+  const leading = placesRanked({ keys, tieBreak: (a, b) => b - a }, 0, limit).map((place) => brands.all[ids[place]!]!);
+  const listed = new Map(leading.map(({ key, name, id }) => [key, { name, count: counts[id]! }]));
   for (const name of ticked) {
-    const [key, brand] = [nameKey(name), index.brands.named(name)];
-    if (key !== '' && !listed.has(key)) listed.set(key, { name: brand?.name ?? name.trim(), count: countOf(brand) });
+    const [key, brand] = [nameKey(name), brands.named(name)];
+    if (key === '' || listed.has(key)) continue;
+    listed.set(key, brand?.products ? { name: brand.name, count: counts[brand.id]! } : { name: name.trim(), count: 0 });
   }
   return [...listed.values()];
 }
@@ -96,11 +94,11 @@ export function filterChoicesOf(
 ): FilterChoices {
   const counts = tally(index, matches, filters);
   const sought = nameKey(brandText);
-  const brands = matchingBrands(index, counts).filter((brand) => brand.key.includes(sought));
+  const brands = matchingBrands(index, counts).filter((id) => index.brands.all[id]!.key.includes(sought));
   const inAnyStore = filters.storeId === undefined ? counts : tally(index, matches, { ...filters, storeId: undefined });
   const atAnyPrice = tally(index, matches, { ...filters, minPrice: undefined, maxPrice: undefined });
   // The brand that was typed in full must not be crowded out by bigger ones that hold its name.
-  const typedInFull = brands.filter((brand) => brand.key === sought).map((brand) => brand.name);
+  const typedInFull = brands.some((id) => index.brands.all[id]!.key === sought) ? [brandText] : [];
   return {
     total: counts.hits.length,
     brands: brandCounts(index, counts, brands, BRANDS_IN_SHEET, [...typedInFull, ...(filters.brand ?? [])]),

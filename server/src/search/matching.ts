@@ -24,12 +24,15 @@ export const REACHES = {
   sorted: [STRICT, { ...STRICT, details: true }, { ...STRICT, unfinishedWords: true }, WIDEST],
 };
 
+/** Past this many steps of a phrase, reading the remaining titles is quicker than narrowing them further. */
+const NARROWING_STEPS = 8;
+
 type Slots = RoaringBitmap32;
 
 /** The products, among `within`, whose field has the reading anywhere or, with `atStart`, at its start. */
 function matchReading(field: Field, { steps }: Reading, within: Slots | undefined, atStart = false): Slots {
   let candidates = within;
-  for (const step of steps) {
+  for (const step of steps.slice(0, NARROWING_STEPS)) {
     if (step.need === 'required' && !candidates?.isEmpty) candidates = field.having(step.words, candidates);
   }
   if (candidates!.isEmpty) return new RoaringBitmap32();

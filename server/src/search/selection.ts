@@ -31,7 +31,7 @@ export function placesRanked({ keys, exactKey, tieBreak }: Order, from: number, 
     if (keys[place]! > barKey) continue;
     const key = exactKey ? (keys[place] = exactKey(place)) : keys[place]!;
     if (key > barKey || (key === barKey && tieBreak(place, bar) > 0)) continue;
-    if (kept.push(place) >= 1.5 * to + 16) keepBest();
+    if (kept.push(place) >= 2 * to + 16) keepBest();
   }
   if (kept.length > to) keepBest();
   if (from > 0) quickselect(kept, from, 0, kept.length - 1, compare);

@@ -3,13 +3,14 @@ import type { SearchIndex } from './index/search-index';
 import { matchTerm, matchTerms, WIDEST } from './matching';
 import type { RoaringBitmap32 } from 'roaring-wasm';
 import type { ExpandedQuery, ExpandedTerm } from './query/expand';
-import { nearWords } from './query/near-words';
+import { fartherWords, nearWords, type NearWord } from './query/near-words';
 import { withTermReplaced } from './query/terms';
 
 /** Longer queries get no help: the work grows with the square of their length, and they are pasted, not typed. */
 export const MAX_HELPED_TERMS = 10;
 const MAX_CORRECTIONS = 3;
 const MAX_CANDIDATES = 24;
+const MAX_LONE_CANDIDATES = 3;
 /** A search finds "a stray few" up to this many products, and another spelling "many" from this many times more. */
 const FEW = 10;
 const MANY_TIMES = 5;
@@ -21,24 +22,27 @@ interface Respelling {
   likelihood: number;
 }
 
-/** The spellings near a term that find products among `within`. Numbers and codes have none. */
+const keyOf = (term: ExpandedTerm): string => term.tokens[0]!.key;
+
+/** Numbers and codes are never corrected. */
+const nearTerm = ({ vocabulary }: SearchIndex, term: ExpandedTerm): NearWord[] =>
+  term.hasNumber || term.optional ? [] : nearWords(vocabulary, keyOf(term));
+
+/** The candidates for a term that find products among `within`. */
 function respellings(
-  index: SearchIndex,
+  { vocabulary, names, details }: SearchIndex,
   term: ExpandedTerm,
+  candidates: NearWord[],
   within: RoaringBitmap32 | undefined,
-  minUses = 1,
 ): Respelling[] {
-  if (term.hasNumber || term.optional) return [];
-  const { vocabulary, names, details } = index;
-  return nearWords(vocabulary, term.tokens[0]!.key, term.unfinished && minUses === 1, minUses)
-    .slice(0, MAX_CANDIDATES)
-    .map(({ key, odds }) => {
-      const [words, forms] = [vocabulary.withKeys([key]), vocabulary.formsOf(key)];
-      const found = names.having(forms, within).orInPlace(details.having(forms, within));
-      const exact = names.having(words, within);
-      return { term, spelling: commonSpelling(words), found, likelihood: odds * (exact.size + found.size / 10) };
-    })
-    .filter(({ found }) => !found.isEmpty);
+  // With no other word to fit, the commonest candidates are sure to win.
+  return candidates.slice(0, within ? MAX_CANDIDATES : MAX_LONE_CANDIDATES).flatMap(({ key, odds }) => {
+    const [words, forms] = [vocabulary.withKeys([key]), vocabulary.formsOf(key)];
+    const found = names.having(forms, within).orInPlace(details.having(forms, within));
+    if (found.isEmpty) return [];
+    const likelihood = odds * (names.having(words, within).size + found.size / 10);
+    return [{ term, spelling: commonSpelling(words), found, likelihood }];
+  });
 }
 
 const likeliest = (all: Respelling[]): Respelling | undefined => all.sort((a, b) => b.likelihood - a.likelihood)[0];
@@ -50,6 +54,14 @@ const othersThan = (index: SearchIndex, query: ExpandedQuery, ...left: ExpandedT
     WIDEST,
   );
 
+const inContext = (
+  index: SearchIndex,
+  query: ExpandedQuery,
+  term: ExpandedTerm,
+  candidates: NearWord[],
+): Respelling[] =>
+  candidates.length === 0 ? [] : respellings(index, term, candidates, othersThan(index, query, term));
+
 /** Later terms first, so that the places of the earlier ones hold. */
 const rewritten = (text: string, changes: Respelling[]): string =>
   changes.reduceRight((result, { term, spelling }) => withTermReplaced(result, term, spelling), text);
@@ -58,16 +70,18 @@ const rewritten = (text: string, changes: Respelling[]): string =>
 export function correct(index: SearchIndex, query: ExpandedQuery): string | null {
   if (query.terms.length > MAX_HELPED_TERMS) return null;
   const unknown = query.terms.filter((term) => !term.optional && matchTerm(index, term, WIDEST).isEmpty);
-  if (unknown.length > MAX_CORRECTIONS) return null;
+  if (unknown.length > MAX_CORRECTIONS || unknown.some((term) => term.hasNumber)) return null;
   if (unknown.length === 0) {
     // The slip made another real word, so any of them may be the wrong one.
-    const best = likeliest(query.terms.flatMap((term) => respellings(index, term, othersThan(index, query, term))));
+    const best = likeliest(query.terms.flatMap((term) => inContext(index, query, term, nearTerm(index, term))));
     return best ? rewritten(query.text, [best]) : null;
   }
   const changes: Respelling[] = [];
   let within = othersThan(index, query, ...unknown);
   for (const term of unknown) {
-    const best = likeliest(respellings(index, term, within));
+    const best =
+      likeliest(respellings(index, term, nearTerm(index, term), within)) ??
+      likeliest(respellings(index, term, fartherWords(index.vocabulary, keyOf(term), term.unfinished), within));
     if (!best) return null;
     changes.push(best);
     within = best.found;
@@ -80,8 +94,13 @@ export function suggestSpelling(index: SearchIndex, query: ExpandedQuery, found:
   if (found > FEW || query.terms.length > MAX_HELPED_TERMS) return null;
   const candidates = query.terms.flatMap((term) => {
     const uses = usesOf(term.readings.flatMap(({ steps }) => (steps.length === 1 ? steps[0]!.words : [])));
-    if (term.hasNumber || uses > 2 * FEW) return [];
-    return respellings(index, term, othersThan(index, query, term), MANY_TIMES * Math.max(uses, 1));
+    const near = uses > 2 * FEW ? [] : nearTerm(index, term);
+    return inContext(
+      index,
+      query,
+      term,
+      near.filter((word) => word.uses >= MANY_TIMES * Math.max(uses, 1)),
+    );
   });
   const best = likeliest(candidates.filter((candidate) => candidate.found.size >= MANY_TIMES * found));
   return best ? rewritten(query.text, [best]) : null;

@@ -10,6 +10,8 @@ export const AFTER_BREAK = 1;
 export const AS_UNIT = 2;
 const FLAG_BITS = 2;
 
+const FEW_POSTINGS = 8;
+
 export const wordIdOf = (token: number): number => token >> FLAG_BITS;
 
 /** Some texts of every product, both ways round: the products that have a word, and a product's words in order. */
@@ -24,7 +26,11 @@ export class Field {
     const postings: RoaringBitmap32[] = [];
     for (const { id } of words) if (this.postings[id]) postings.push(this.postings[id]);
     if (within && postings.length === 1) return RoaringBitmap32.and(postings[0]!, within);
-    const slots = RoaringBitmap32.orMany(postings);
+    // orMany spreads its result over full-size blocks, which pays only for many postings.
+    const slots =
+      postings.length > FEW_POSTINGS
+        ? RoaringBitmap32.orMany(postings)
+        : postings.reduce((union, posting) => union.orInPlace(posting), new RoaringBitmap32());
     if (within) slots.andInPlace(within);
     return slots;
   }

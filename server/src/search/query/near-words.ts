@@ -5,13 +5,14 @@ export interface NearWord {
   key: string;
   /** How likely a buyer who meant it is to type what was typed, from 0 to 1. */
   odds: number;
+  uses: number;
 }
 
 const MIN_LENGTH = 3;
 const MIN_LENGTH_FOR_TWO_SLIPS = 6;
 const MIN_LENGTH_TO_COMPLETE = 5;
 
-const ODDS = { swap: 1, doubled: 1, left: 0.7, neighbour: 0.7, vowel: 0.3, other: 0.08, twoSlips: 0.002, longer: 0.01 };
+const ODDS = { swap: 1, doubled: 1, left: 0.7, neighbour: 0.7, vowel: 0.3, other: 0.08 };
 
 /** The Turkish Q keyboard, folded. */
 const KEY_ROWS = ['qwertyuiopgu', 'asdfghjklsi', 'zxcvbnmoc'];
@@ -47,33 +48,43 @@ function hasAtMost(bits: number, count: number): boolean {
   return bits === 0;
 }
 
-/** The catalogue's words that `typed` may be a slip for, the likeliest first. An unfinished word may go on. */
-export function nearWords(vocabulary: Vocabulary, typed: string, unfinished: boolean, minUses: number): NearWord[] {
-  const { length } = typed;
-  if (length < MIN_LENGTH) return [];
-  const slips = length < MIN_LENGTH_FOR_TWO_SLIPS ? 1 : 2;
+/** The odds of the words that are at most `slips` slips from `typed`. */
+function wordsWithin(vocabulary: Vocabulary, typed: string, slips: number): Map<string, number> {
   const letters = letterSet(typed);
   const near = new Map<string, number>();
-  for (let other = length - slips; other <= length + slips; other++) {
-    const { keys, letterSets } = vocabulary.ofLength(other);
+  for (let length = typed.length - slips; length <= typed.length + slips; length++) {
+    const { keys, letterSets } = vocabulary.ofLength(length);
     for (let place = 0; place < keys.length; place++) {
       // Comparing the sets of letters rules out nearly every word without reading it.
       const theirs = letterSets[place]!;
       if (!hasAtMost(letters & ~theirs, slips) || !hasAtMost(theirs & ~letters, slips)) continue;
       const key = keys[place]!;
-      const edits = distance(typed, key);
-      if (edits > 0 && edits <= 2) near.set(key, slipOdds(typed, key) || (slips > 1 ? ODDS.twoSlips : 0));
+      // To Levenshtein a swap is two edits.
+      if (key !== typed && distance(typed, key) <= 2) near.set(key, slips === 1 ? slipOdds(typed, key) : 1);
     }
   }
-  for (const { key } of unfinished && length >= MIN_LENGTH_TO_COMPLETE
-    ? vocabulary.beginningWith(typed.slice(0, 2))
-    : []) {
-    if (key.length <= length || near.get(key)) continue;
-    const odds = Math.max(...[-1, 0, 1].map((more) => slipOdds(typed, key.slice(0, length + more))));
-    near.set(key, odds * ODDS.longer);
-  }
+  return near;
+}
+
+function likeliestFirst(vocabulary: Vocabulary, near: Map<string, number>): NearWord[] {
   return [...near]
     .map(([key, odds]) => ({ key, odds, uses: odds > 0 ? vocabulary.usage(key) : 0 }))
-    .filter(({ uses }) => uses >= minUses)
-    .sort((a, b) => b.odds * Math.log(1 + b.uses) - a.odds * Math.log(1 + a.uses));
+    .filter(({ uses }) => uses > 0)
+    .sort((a, b) => b.odds * b.uses - a.odds * a.uses);
+}
+
+/** The catalogue's words that one slip turns into `typed`. */
+export const nearWords = (vocabulary: Vocabulary, typed: string): NearWord[] =>
+  typed.length < MIN_LENGTH ? [] : likeliestFirst(vocabulary, wordsWithin(vocabulary, typed, 1));
+
+/** The words two slips away and, if `typed` is unfinished, those that begin one slip away. */
+export function fartherWords(vocabulary: Vocabulary, typed: string, unfinished: boolean): NearWord[] {
+  const { length } = typed;
+  const near = length < MIN_LENGTH_FOR_TWO_SLIPS ? new Map<string, number>() : wordsWithin(vocabulary, typed, 2);
+  const completes = unfinished && length >= MIN_LENGTH_TO_COMPLETE;
+  for (const { key } of completes ? vocabulary.beginningWith(typed.slice(0, 2)) : []) {
+    if (key.length <= length || near.has(key)) continue;
+    near.set(key, Math.max(...[-1, 0, 1].map((more) => slipOdds(typed, key.slice(0, length + more)))));
+  }
+  return likeliestFirst(vocabulary, near);
 }

@@ -15,6 +15,7 @@ interface Cue {
 
 /** Cues are bits of one integer. A query with more is so long that its first terms settle the order. */
 const MAX_CUES = 31;
+const MAX_TERMS = 10;
 
 /** Measures how well titles fit a query's terms. */
 export class TitleFit {
@@ -35,7 +36,7 @@ export class TitleFit {
     terms: ExpandedTerm[],
   ) {
     this.cuesByWord = index.vocabulary.blankMarks();
-    for (const [term, { readings, optional }] of terms.entries()) {
+    for (const [term, { readings, optional }] of terms.slice(0, MAX_TERMS).entries()) {
       if (term > 0 && this.cues.length + readings.length > MAX_CUES) break;
       this.missCosts.push(optional ? COST.optionalWordMissing : COST.outsideName);
       for (const reading of readings.slice(0, MAX_CUES)) this.addCue(term, reading, terms.length === 1);
