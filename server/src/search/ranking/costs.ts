@@ -13,8 +13,8 @@ export const COST = {
     caseEnding: 300,
     unfinished: 250,
   } satisfies Record<Departure, number>,
-  /** A lone noun is as much itself with an ending: ayçiçek yağı is yağ. */
-  loneWordEnding: 0.5,
+  /** A lone noun is nearly as much itself with an ending: ayçiçek yağı is yağ. */
+  loneWordEnding: 2,
   soldOut: 150,
   optionalWordMissing: 30,
   apart: 8,
@@ -22,8 +22,10 @@ export const COST = {
   governed: 12,
   governedFromAfar: 8,
   beforeNoun: 6,
+  beforeAdjective: 3,
   beforeUnclear: 1.5,
   besideAccessory: 8,
+  afterthought: 2,
   otherCategory: 10,
   guessWeightForPhrases: 0.4,
   perTitleWord: 0.3,

@@ -6,7 +6,7 @@ import { formsOf, possessedStems } from '../text/endings';
 export enum Role {
   /** A number, a unit or a conjunction: the phrase is over. */
   Stop = 1,
-  /** An adjective, which sellers also put after the thing: MATKAP AKÜLÜ. */
+  /** An adjective. It may take the noun in (su bazlı), or stand after the thing (MATKAP AKÜLÜ). */
   Describes,
   /** A model's name, a noun whose ending was dropped, or a word such as seti that says how the thing is packed. */
   Unclear,

@@ -29,13 +29,15 @@ export function byRelevance(
   if (query.terms.length === 0 || hits.length < 2) return { keys };
 
   const fit = new TitleFit(index, query.terms);
-  const thing = new ThingJudge(index, fit, matches);
+  const { cheaper, floor } = fit.lastTermFloor();
+  const alone = query.terms.length === 1;
+  // What `su` names is learnt from su, not from all that begins so.
+  const thing = new ThingJudge(index, fit, alone && cheaper.length > 0 ? cheaper : matches);
   // The more words a buyer types, the less is left to guess.
-  const guessWeight = query.terms.length === 1 ? 1 : COST.guessWeightForPhrases;
+  const guessWeight = alone ? 1 : COST.guessWeightForPhrases;
 
   // First all that is known without reading a title. Only hits that can still make the page are then read.
   const { categories, titleLengths } = index.columns;
-  const { cheaper, floor } = fit.lastTermFloor();
   const floored = new Uint8Array(hits.length);
   for (let place = 0, next = 0; place < hits.length; place++) {
     const slot = hits[place]!;

@@ -12,7 +12,14 @@ const SAMPLE_SIZE = 150;
 const LOOK_AHEAD = 3;
 /** A sampled match's vote halves with each so much cost. */
 const HALVING_COST = 3;
+const LATE_PLACE = 8;
 const MAX_ACCESSORIES = 8;
+
+const COST_BEFORE = {
+  [Role.Noun]: COST.beforeNoun,
+  [Role.Describes]: COST.beforeAdjective,
+  [Role.Unclear]: COST.beforeUnclear,
+};
 
 /** Tells the thing that a query names from the things made for it: a drill from a drill bit. */
 export class ThingJudge {
@@ -53,7 +60,7 @@ export class ThingJudge {
 
   /** The cost of the signs, in the title that `fit` measured last, that the product is not the thing itself. */
   titleCost(): number {
-    return this.modifierCost() + this.accessoryCost();
+    return this.modifierCost() + this.accessoryCost() + this.afterthoughtCost();
   }
 
   /** In a Turkish compound the last noun is the thing, so a noun with another after it only says what that is for. */
@@ -68,7 +75,7 @@ export class ThingJudge {
       if (token & AFTER_BREAK || role === Role.Stop) break;
       if (fit.isAsked(token)) continue;
       if (role === Role.Governs) return ahead === 0 ? COST.governed : Math.max(cost, COST.governedFromAfar);
-      if (ahead === 0 && role !== Role.Describes) cost = role === Role.Noun ? COST.beforeNoun : COST.beforeUnclear;
+      if (ahead === 0) cost = COST_BEFORE[role];
     }
     return cost;
   }
@@ -81,6 +88,14 @@ export class ThingJudge {
     return this.isAccessory(values[headStart - 1] ?? 0) || this.isAccessory(values[headEnd]!)
       ? COST.besideAccessory
       : 0;
+  }
+
+  /** A title names its thing early, and before any punctuation. */
+  private afterthoughtCost(): number {
+    const { headStart, headEnd, wordsBeforeHead } = this.fit;
+    if (headEnd === 0) return 0;
+    const afterBreak = this.index.names.tokens.values[headStart]! & AFTER_BREAK;
+    return (afterBreak ? COST.afterthought : 0) + (wordsBeforeHead >= LATE_PLACE ? COST.afterthought : 0);
   }
 
   private isAccessory(token: number): boolean {

@@ -22,6 +22,7 @@ export class TitleFit {
   /** Where the query's last word stands in the title last measured: `headEnd` is 0 if it doesn't. */
   headStart = 0;
   headEnd = 0;
+  wordsBeforeHead = 0;
 
   private readonly cues: Cue[] = [];
   /** For each word id, the cues that can start with it. */
@@ -100,6 +101,7 @@ export class TitleFit {
         if (term === head && inTitle && (cost < costs[term]! || (follows && cost === costs[term]))) {
           this.headStart = at;
           this.headEnd = end;
+          this.wordsBeforeHead = at - starts[slot]!;
         }
         if (cost < costs[term]!) costs[term] = cost;
         ends[term] = end;
