@@ -126,7 +126,8 @@ describe('numbers', () => {
     expectFinds(
       [
         [['3,5x25', '3.5 x 25', '3.5*25', '3,5×25 mm'], 'Vida 3,5x25', 'Vida 3.5 X 25 mm', 'Vida 3.50*25'],
-        [['5lt', '5 L', '5 litre'], 'Deterjan 5lt', 'Su 5 L', 'Yağ 5 Litre'],
+        [['5lt', '5 L', '5 litre', '5 litrelik'], 'Deterjan 5lt', 'Su 5 L', 'Yağ 5 Litre'],
+        [["8'lik dübel", '8 lik dubel'], 'Dübel 8 mm', 'Dübel 8 LİK'],
         [['500 ml', '0,5 L'], 'Kolonya 500ml', 'Ayran 0,5 L'],
         [['1850 ml', '1,85 lt'], 'Çamaşır Suyu 1.850 Ml'],
         [['30x40', '30 cm x 40 cm'], 'Tepsi 30cmx40cm', 'Tahta 30x40 cm'],

@@ -9,7 +9,7 @@ export interface NearWord {
 }
 
 const MIN_LENGTH = 3;
-const MIN_LENGTH_FOR_TWO_SLIPS = 6;
+const MIN_LENGTH_FOR_TWO_SLIPS = 7;
 const MIN_LENGTH_TO_COMPLETE = 5;
 
 const ODDS = { swap: 1, doubled: 1, left: 0.7, neighbour: 0.7, vowel: 0.3, other: 0.08 };

@@ -36,7 +36,8 @@ function otherUnitReadings(vocabulary: Vocabulary, tokens: TypedToken[], steps: 
   ]);
   const goesWithoutSaying = unit.quantity === 'inches' || tokens.some((token) => token.key === TIMES);
   const bare = goesWithoutSaying ? [[...steps.slice(0, -1), unitStep(vocabulary, UNIT_NAMES, 'forbidden')]] : [];
-  return [...converted, ...bare].map((other) => ({ steps: other, departure: 'unit' }));
+  const inAnyUnit = unit.quantity === 'size' ? [steps.slice(0, -1)] : [];
+  return [...converted, ...bare, ...inAnyUnit].map((other) => ({ steps: other, departure: 'unit' }));
 }
 
 /** The tokens exactly as typed, and then a word that begins with `prefix`. */

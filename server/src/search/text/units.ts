@@ -8,20 +8,20 @@ export interface Unit {
 
 const QUANTITIES: Record<string, [names: string, size: number][]> = {
   length: [
-    ['mm milimetre milim', 1],
-    ['cm santimetre santim', 10],
-    ['m mt mtr metre', 1000],
+    ['mm milimetre milim milimlik', 1],
+    ['cm santimetre santim santimlik', 10],
+    ['m mt mtr metre metrelik', 1000],
   ],
   volume: [
     ['ml mililitre', 1],
     ['cc', 1],
     ['cl', 10],
-    ['l lt ltr litre', 1000],
+    ['l lt ltr litre litrelik', 1000],
   ],
   mass: [
     ['mg miligram', 1],
-    ['g gr gram', 1000],
-    ['kg kilo kilogram', 1_000_000],
+    ['g gr gram gramlik', 1000],
+    ['kg kilo kilogram kiloluk', 1_000_000],
   ],
   power: [
     ['w watt wat vat', 1],
@@ -38,6 +38,8 @@ const QUANTITIES: Record<string, [names: string, size: number][]> = {
   pieces: [['parca prc', 1]],
   voltage: [['v volt', 1]],
   current: [['a amp amper', 1]],
+  /** `8'lik dübel` is of size 8, in whatever unit plugs are sold by. */
+  size: [['lik luk', 1]],
   inches: [['inc inch', 1]],
 };
 
