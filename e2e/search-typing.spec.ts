@@ -34,15 +34,19 @@ test('the old results stay while new ones load, and a late reply never replaces 
   const isSlow = (url) => isSearch(url) && url.searchParams.get('q') === 'matkap';
   const release = await holdRequests(page, isSlow);
 
+  const requested = [];
+  page.on('request', (request) => isSlow(new URL(request.url())) && requested.push(request));
   const sent = page.waitForRequest((request) => isSlow(new URL(request.url())));
   await searchBox(page).fill('matkap');
   const slow = await sent;
+  await expect(page.getByTestId('results-awaited')).toBeVisible();
   await expectTitles(page, ['Çay Bardağı']);
 
   await searchBox(page).fill('pense');
   await expectTitles(page, ['Pense']);
   release();
   await expect.poll(() => slow.failure()?.errorText).toBe('net::ERR_ABORTED');
+  expect(requested).toHaveLength(1);
   await expectTitles(page, ['Pense']);
 });
 

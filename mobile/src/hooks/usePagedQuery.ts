@@ -4,6 +4,7 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -25,9 +26,22 @@ export interface PagedQuery<Page extends ListPage<{ id: number }>> {
   refresh: () => Promise<unknown>;
 }
 
-interface PagedQueryOptions<Page> {
+export interface PageSource<Page> {
   queryKey: QueryKey;
   fetchPage: (page: number, signal: AbortSignal) => Promise<Page>;
+}
+
+export const pagedOptions = <Page extends ListPage<unknown>>({
+  queryKey,
+  fetchPage,
+}: PageSource<Page>): UseInfiniteQueryOptions<Page, Error, InfiniteData<Page>, QueryKey, number> => ({
+  queryKey,
+  queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+  initialPageParam: 1,
+  getNextPageParam: ({ page, pageSize, total }) => (page * pageSize < total ? page + 1 : undefined),
+});
+
+interface PagedQueryOptions<Page> extends PageSource<Page> {
   enabled?: boolean;
   staleTime?: number;
   refetchInterval?: number;
@@ -43,9 +57,7 @@ export function usePagedQuery<Page extends ListPage<{ id: number }>>({
   const client = useQueryClient();
   const query = useInfiniteQuery({
     ...options,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-    initialPageParam: 1,
-    getNextPageParam: ({ page, pageSize, total }: Page) => (page * pageSize < total ? page + 1 : undefined),
+    ...pagedOptions({ queryKey: options.queryKey, fetchPage }),
     refetchOnWindowFocus: ({ state }) => !isLongList(state.data),
     refetchOnReconnect: ({ state }) => !isLongList(state.data),
     placeholderData: keepPrevious ? keepPreviousData : undefined,

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-/** Shorter than a thumb's gap between words, longer than its gap between letters in a burst. */
-export const TYPING_PAUSE = 70;
+/** Long enough to skip the letters of a burst, and too short to be felt. */
+export const TYPING_PAUSE = 60;
 
 /** A text once it has stopped changing. */
 export function useSettled(text: string): string {

@@ -32,7 +32,7 @@ export default function ProductRoute(): ReactNode {
   const id = idFromRoute(params.id);
   const { query, summary, product, variant, pickVariant } = useProductPage(id, idFromRoute(params.variant));
   // Reviews and questions are below the fold, so the first frame doesn't wait for them.
-  const settled = useDeferredValue(product, null);
+  const settled = useDeferredValue(product ?? null, null);
   const width = Math.min(useWindowDimensions().width, WIDEST);
   const beside = width >= SIDE_BY_SIDE;
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { ProductGrid } from '@/components/catalogue/ProductGrid';
 import { Eyebrow } from '@/components/ui/Eyebrow';
-import { useProductSearch } from '@/hooks/useProductSearch';
+import { startSearch, useProductSearch } from '@/hooks/useProductSearch';
 import { useRouteSearch } from '@/hooks/useRouteSearch';
 import { searchAddress } from '@/lib/search-address';
 import { rememberSearch } from '@/stores/history';
@@ -65,6 +65,7 @@ export function ProductBrowser({ scope, introduction }: ProductBrowserProps): Re
         <SearchField
           label={t(scope ? 'search.inStore' : 'search.field')}
           text={search.q ?? ''}
+          onPause={(q, signal) => startSearch({ ...search, q, ...scope }, signal)}
           onType={type}
           onSubmit={searchFor}
         />

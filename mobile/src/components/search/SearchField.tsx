@@ -9,28 +9,43 @@ import { InputBox } from '@/components/ui/InputBox';
 import { TYPING_PAUSE } from '@/hooks/useSettled';
 import { useSearchFocus } from '@/stores/search-focus';
 
+/** Results that come within this time are drawn together with the new search, which spares a slow phone one redraw. */
+const PATIENCE = 200;
+
 interface SearchFieldProps {
   label: string;
   /** The text that is being searched for. */
   text: string;
-  /** Called when typing pauses. */
+  /** Called when typing pauses, to fetch the results ahead. The next letter aborts it. */
+  onPause: (text: string, signal: AbortSignal) => Promise<void>;
+  /** Called when those results are in, or are taking their time. */
   onType: (text: string) => void;
   onSubmit: (text: string) => void;
 }
 
 /** Holds the keystrokes itself, so that a letter redraws only the field. */
-export function SearchField({ label, text, onType, onSubmit }: SearchFieldProps): ReactNode {
+export function SearchField({ label, text, onPause, onType, onSubmit }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const [unsent, setUnsent] = useState<string>();
   if (unsent === text) setUnsent(undefined);
   const shown = unsent ?? text;
 
+  const fetchAhead = useEffectEvent(onPause);
   const send = useEffectEvent(onType);
   useEffect(() => {
     if (unsent === undefined) return;
-    const timer = setTimeout(() => send(unsent), TYPING_PAUSE);
-    return () => clearTimeout(timer);
+    const typedOn = new AbortController();
+    let sent = false;
+    const timer = setTimeout(async () => {
+      await Promise.race([fetchAhead(unsent, typedOn.signal), new Promise((resume) => setTimeout(resume, PATIENCE))]);
+      sent = !typedOn.signal.aborted;
+      if (sent) send(unsent);
+    }, TYPING_PAUSE);
+    return () => {
+      clearTimeout(timer);
+      if (!sent) typedOn.abort();
+    };
   }, [unsent]);
 
   const { wanted } = useSearchFocus();
