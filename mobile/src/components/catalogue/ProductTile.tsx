@@ -29,17 +29,17 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
           </View>
         )}
       </View>
-      <View className="grow gap-1 p-2.5">
-        <AppText variant="small" numberOfLines={2} className="min-h-9 grow">
+      <View className="grow gap-0.5 p-2.5">
+        <AppText variant="small" numberOfLines={2} className="min-h-9">
           {product.title}
         </AppText>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <AppText variant="price">{lira(product.price)}</AppText>
-          <RatingLine rating={product.rating} />
-        </View>
+        <AppText variant="price" className="mt-auto pt-0.5">
+          {lira(product.price)}
+        </AppText>
         <AppText variant="caption" tone="quiet" numberOfLines={1}>
           {product.storeName}
         </AppText>
+        <RatingLine rating={product.rating} />
       </View>
     </Pressable>
   );
