@@ -31,6 +31,7 @@ export const serverData = new QueryClient({
       refetchOnReconnect: true,
       retry: false,
       staleTime: MINUTE / 2,
+      // The persister is typed against its own copy of query-core.
       persister: persister.persisterFn as never,
     },
     mutations: { networkMode: 'always' },

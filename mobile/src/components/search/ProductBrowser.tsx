@@ -73,7 +73,7 @@ export function ProductBrowser({ scope, introduction }: ProductBrowserProps): Re
       </View>
       <View>
         <ScrollView ref={chips} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          <View className="flex-row items-center gap-2 px-4">
+          <View className="min-h-11 flex-row items-center gap-2 px-4">
             <AppliedFilters search={search} onChange={change} />
             <QuickChips search={search} facets={firstPage?.facets} typing={typing && !scope} onChange={change} />
           </View>
