@@ -1,6 +1,8 @@
 import { CATEGORY_IDS } from '@toptan/contract/categories';
 import type { SearchQuery } from '@toptan/contract/search';
 import { IN_STOCK, OFFER_SIZE, PRICE, VARIANT_ID, type SearchIndex } from './index/search-index';
+import type { SlotSet } from './index/slot-set';
+import { scratchSlots } from './scratch';
 
 export interface Filters extends Omit<SearchQuery, 'q' | 'sort' | 'page'> {
   /** The variants that bear a scanned barcode. */
@@ -57,7 +59,7 @@ function scan(index: SearchIndex, slots: Uint32Array, filters: Filters): Tally {
   const allowed = allowedBrands(index, filters.brand);
   const offerOf = anyOfferWillDo(filters) ? undefined : offerFinder(index, filters);
 
-  const hits = new Uint32Array(slots.length);
+  const hits = scratchSlots(slots.length);
   const brands = new Int32Array(index.brands.all.length);
   const categories = new Int32Array(CATEGORY_IDS.length);
   let total = 0;
@@ -84,11 +86,22 @@ function scan(index: SearchIndex, slots: Uint32Array, filters: Filters): Tally {
   return { hits: hits.subarray(0, total), brands, categories, price: max > 0 ? { min, max } : null };
 }
 
+const countedShelves = new WeakMap<SlotSet, Pick<Tally, 'brands' | 'price'> & { version: number }>();
+
+/** A whole category's brand counts and price bounds, counted once for each state of the index. */
+function shelfCounts(index: SearchIndex, shelf: SlotSet): Pick<Tally, 'brands' | 'price'> {
+  if (countedShelves.get(shelf)?.version !== index.version) {
+    const { brands, price } = scan(index, shelf.slots, {});
+    countedShelves.set(shelf, { brands, price, version: index.version });
+  }
+  return countedShelves.get(shelf)!;
+}
+
 export function tally(index: SearchIndex, matches: Uint32Array, filters: Filters): Tally {
   const { categoryId, brand, storeId } = filters;
   const browsing = matches === index.visible.slots && !brand && storeId === undefined && anyOfferWillDo(filters);
   if (!browsing || !categoryId) return scan(index, matches, filters);
-  // A whole category: the others need only be counted, and their shelves know how long they are.
-  const { slots } = index.shelves[CATEGORY_IDS.indexOf(categoryId)]!;
-  return { ...scan(index, slots, {}), categories: Int32Array.from(index.shelves, (shelf) => shelf.slots.length) };
+  const shelf = index.shelves[CATEGORY_IDS.indexOf(categoryId)]!;
+  const categories = Int32Array.from(index.shelves, ({ slots }) => slots.length);
+  return { ...shelfCounts(index, shelf), hits: shelf.slots, categories };
 }

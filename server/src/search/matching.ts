@@ -3,8 +3,9 @@ import type { Field } from './index/field';
 import type { SearchIndex } from './index/search-index';
 import type { ExpandedQuery, ExpandedTerm } from './query/expand';
 import { phraseEnd, type Reading } from './query/reading';
+import { scratchSlots } from './scratch';
 
-// The bitmaps made here live in WebAssembly memory: call these functions inside a RoaringArenaAllocator.
+// The bitmaps made here live in WebAssembly memory: call these functions inside `withScratch`.
 
 /** How far a search looks beyond the finished words of titles and brands. */
 export interface Reach {
@@ -90,7 +91,7 @@ export function matchQuery(index: SearchIndex, query: ExpandedQuery, reaches: Re
     for (const opening of reach.unfinishedWords ? query.openings : []) {
       found.orInPlace(matchReading(index.names, opening, undefined, true));
     }
-    return found.toUint32Array();
+    return found.toUint32Array(scratchSlots(found.size));
   }
   return new Uint32Array(0);
 }

@@ -1,6 +1,5 @@
 import type { FilterChoices, SearchPage, SearchQuery } from '@toptan/contract/search';
 import { PAGE_SIZE } from '@toptan/contract/wire';
-import { RoaringArenaAllocator } from 'roaring-wasm';
 import type { BarcodeBearer } from './barcodes';
 import { offerFinder, tally, type Filters } from './counting';
 import { brandCounts, categoryCounts, filterChoicesOf, matchingBrands } from './facets';
@@ -12,6 +11,7 @@ import { orderOf } from './sorting';
 import { suggestSpelling } from './typos';
 import { understand, type Understanding } from './understanding';
 import { filterToDrop, wordToDrop } from './way-out';
+import { withScratch } from './scratch';
 
 const BRANDS_WITH_PAGE = 20;
 
@@ -37,7 +37,7 @@ function wayOutOf(index: SearchIndex, { query, matches, filters, reaches }: Foun
 
 /** One page of products, with the total and the counts. */
 export const searchProducts = (index: SearchIndex, request: SearchQuery, bearers: BarcodeBearer[]): SearchPage =>
-  new RoaringArenaAllocator().with(() => {
+  withScratch(() => {
     const { page = 1, sort = 'relevance' } = request;
     const found = find(index, request, bearers);
     const { query, matches, filters, corrected } = found;
@@ -66,7 +66,7 @@ export const searchFilterChoices = (
   request: SearchQuery & { brandText?: string },
   bearers: BarcodeBearer[],
 ): FilterChoices =>
-  new RoaringArenaAllocator().with(() => {
+  withScratch(() => {
     const { matches, filters } = find(index, request, bearers);
     return filterChoicesOf(index, matches, filters, request.brandText);
   });

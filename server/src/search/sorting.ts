@@ -4,6 +4,7 @@ import { PRICE, type SearchIndex } from './index/search-index';
 import { byRelevance } from './ranking/relevance';
 import type { Order } from './selection';
 import type { Understanding } from './understanding';
+import { scratchKeys } from './scratch';
 
 function byPrice(
   index: SearchIndex,
@@ -11,7 +12,7 @@ function byPrice(
   sign: number,
   offerOf?: (slot: number) => number,
 ): Float64Array {
-  const keys = new Float64Array(hits.length);
+  const keys = scratchKeys(hits.length);
   const { shownPrices } = index.columns;
   for (let place = 0; place < hits.length; place++) {
     const slot = hits[place]!;
@@ -21,7 +22,7 @@ function byPrice(
 }
 
 function byAge({ columns: { createdAt } }: SearchIndex, hits: Uint32Array): Float64Array {
-  const keys = new Float64Array(hits.length);
+  const keys = scratchKeys(hits.length);
   for (let place = 0; place < hits.length; place++) keys[place] = -createdAt[hits[place]!]!;
   return keys;
 }

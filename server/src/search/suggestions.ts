@@ -1,7 +1,6 @@
 import { CATEGORY_IDS, CATEGORY_NAMES } from '@toptan/contract/categories';
 import { MAX_QUERY_LENGTH, type Suggestions } from '@toptan/contract/search';
 import { compareNames, nameKey } from '@toptan/contract/text';
-import { RoaringArenaAllocator } from 'roaring-wasm';
 import { AFTER_BREAK, wordIdOf } from './index/field';
 import type { SearchIndex } from './index/search-index';
 import { commonSpelling, type Word } from './index/vocabulary';
@@ -12,6 +11,7 @@ import { Role, roleFinder } from './ranking/grammar';
 import { sampleOf } from './selection';
 import { OPTIONAL_WORDS } from './text/tokens';
 import { understand } from './understanding';
+import { withScratch } from './scratch';
 
 const MAX_COMPLETIONS = 8;
 const MAX_BRANDS = 3;
@@ -63,7 +63,7 @@ export function suggest(index: SearchIndex, text: string): Suggestions {
   if (sought === '') return { completions: [], brands: [], categories: [] };
   const beginsWord = (key: string): boolean => key.startsWith(sought) || key.includes(` ${sought}`);
   return {
-    completions: new RoaringArenaAllocator().with(() => completionsOf(index, text)),
+    completions: withScratch(() => completionsOf(index, text)),
     brands: index.brands
       .alphabetical()
       .map((id) => index.brands.all[id]!)

@@ -9,7 +9,7 @@ export class Columns {
   categories = new Uint8Array(0);
   createdAt = new Float64Array(0);
   /** From 0 to 1, by rating and photo. */
-  appeal = new Float64Array(0);
+  appeal = new Float32Array(0);
   /** In tokens. */
   titleLengths = new Uint8Array(0);
 

@@ -1,4 +1,4 @@
-type Numbers = Int32Array | Float64Array | Uint8Array;
+type Numbers = Int32Array | Float32Array | Float64Array | Uint8Array;
 
 /** `array` itself if it has room for `length` numbers, or else a longer copy. */
 export function withRoom<Array extends Numbers>(array: Array, length: number): Array {

@@ -4,10 +4,11 @@ import type { Understanding } from '../understanding';
 import { COST } from './costs';
 import { ThingJudge } from './thing';
 import { TitleFit } from './title-fit';
+import { scratchKeys, scratchSlots } from '../scratch';
 
 /** What each hit costs whatever the query: for being sold out, and for a poor rating or no photo. */
 function standingCosts(index: SearchIndex, hits: Uint32Array, offerOf?: (slot: number) => number): Float64Array {
-  const costs = new Float64Array(hits.length);
+  const costs = scratchKeys(hits.length);
   const { appeal, inStock } = index.columns;
   const { noAppeal, soldOut } = COST;
   for (let place = 0; place < hits.length; place++) {
@@ -38,7 +39,7 @@ export function byRelevance(
 
   // First all that is known without reading a title. Only hits that can still make the page are then read.
   const { categories, titleLengths } = index.columns;
-  const floored = new Uint8Array(hits.length);
+  const floored = scratchSlots(hits.length);
   for (let place = 0, next = 0; place < hits.length; place++) {
     const slot = hits[place]!;
     while (next < cheaper.length && cheaper[next]! < slot) next++;
