@@ -4,7 +4,7 @@ import type { ProductSummary } from '@toptan/contract/search';
 import { useEffect, useState } from 'react';
 import { fetchProductPage } from '@/api/endpoints/catalogue';
 import { refusalIn } from '@/api/failure';
-import { tappedSummary } from '@/lib/open-product';
+import { allowReopening, tappedSummary } from '@/lib/open-product';
 import { chooseVariant, summarise } from '@/lib/product-summary';
 import { productKey } from '@/lib/query-keys';
 import { forgetProduct, rememberProduct } from '@/stores/history';
@@ -31,6 +31,7 @@ export function useProductPage(id: number, firstVariantId: number): ProductView 
   const variant = product && chooseVariant(product, variantId);
   const seen = product && variant && summarise(product, variant);
 
+  useEffect(() => allowReopening, []);
   useEffect(() => {
     const usual = product && chooseVariant(product, firstVariantId);
     if (gone) forgetProduct(id);

@@ -15,3 +15,6 @@ export function openProduct(product: ProductSummary, how: 'push' | 'replace' = '
 }
 
 export const tappedSummary = (id: number): ProductSummary | undefined => (tapped?.id === id ? tapped : undefined);
+
+/** Once its page has closed, the next tap on a tile is a new one, however soon it comes. */
+export const allowReopening = (): void => void (tappedAt = 0);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from './AppText';
 import { Glyph } from './Glyph';
+import { RowText } from './RowText';
 
 interface ChoiceRowProps {
   role: 'radio' | 'checkbox';
@@ -25,14 +25,7 @@ export function ChoiceRow({ role, title, detail, checked, onPress, trailing }: C
       <View className={`h-[22px] w-[22px] items-center justify-center border ${mark}`}>
         {checked && <Glyph name="check" size={14} tone="paper" />}
       </View>
-      <View className="flex-1">
-        <AppText variant={checked ? 'strong' : 'body'}>{title}</AppText>
-        {!!detail && (
-          <AppText variant="small" tone="quiet">
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <RowText title={title} detail={detail} strong={checked} />
       {trailing}
     </Pressable>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
+import { RowText } from './RowText';
 
 interface ListRowProps {
   title: string;
@@ -21,14 +21,7 @@ export function ListRow({ title, detail, icon, leading, trailing, onPress }: Lis
   const content = (
     <>
       {icon ? <Glyph name={icon} /> : leading}
-      <View className="flex-1">
-        <AppText variant="strong">{title}</AppText>
-        {!!detail && (
-          <AppText variant="small" tone="quiet">
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <RowText title={title} detail={detail} strong />
       {trailing}
     </>
   );
