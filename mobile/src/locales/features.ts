@@ -4,6 +4,7 @@ import { catalogueTexts } from './catalogue';
 import { checkoutTexts } from './checkout';
 import { commonTexts } from './common';
 import { communityTexts } from './community';
+import { listingTexts } from './listing';
 import { ordersTexts } from './orders';
 import { searchTexts } from './search';
 import { sellingTexts } from './selling';
@@ -19,6 +20,7 @@ export const FEATURE_TEXTS = {
   checkout: checkoutTexts,
   orders: ordersTexts,
   selling: sellingTexts,
+  listing: listingTexts,
   community: communityTexts,
   support: supportTexts,
 };
