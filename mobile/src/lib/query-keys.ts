@@ -11,3 +11,5 @@ export const listKey = (...parts: unknown[]): QueryKey => [LIST_SCOPE, ...parts]
 
 export const productKey = (id: number): QueryKey => ['product', id];
 export const storeKey = (id: number): QueryKey => ['store', id];
+export const orderKey = (id: number): QueryKey => privateKey('order', id);
+export const orderListKey = (): QueryKey => privateKey('orders');
