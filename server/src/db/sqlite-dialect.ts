@@ -25,6 +25,7 @@ class Handle {
     this.file.pragma('journal_mode = WAL');
     this.file.pragma('synchronous = FULL');
     this.file.pragma('foreign_keys = ON');
+    this.file.pragma('temp_store = MEMORY');
   }
 
   prepare(sql: string): Sqlite.Statement {

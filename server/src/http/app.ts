@@ -62,6 +62,8 @@ export async function buildApp(market: Marketplace): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: market.settings.TOPTAN_TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_BODY_BYTES,
+    // The search index is built while its routes are added, which takes as long as the catalogue needs.
+    pluginTimeout: 0,
     requestTimeout: 120_000,
     frameworkErrors: answerError,
   });
