@@ -31,8 +31,7 @@ export const serverData = new QueryClient({
       refetchOnReconnect: true,
       retry: false,
       staleTime: MINUTE / 2,
-      // The persister is typed against its own copy of query-core.
-      persister: persister.persisterFn as never,
+      persister: persister.persisterFn,
     },
     mutations: { networkMode: 'always' },
   },
@@ -44,7 +43,7 @@ export const NOT_SAVED = { persister: undefined };
 serverData.getQueryCache().subscribe((event) => {
   if (event.type !== 'updated' || !event.query.options.persister) return;
   const { action, query } = event;
-  if (action.type === 'success' && action.manual) void persister.persistQuery(query as never);
+  if (action.type === 'success' && action.manual) void persister.persistQuery(query);
   if (action.type === 'error' && refusalIn(action.error, 'NOT_FOUND')) {
     void savedAnswers.removeItem(`query-${query.queryHash}`);
   }

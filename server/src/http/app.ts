@@ -71,7 +71,7 @@ export async function buildApp(market: Marketplace): Promise<FastifyInstance> {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   logRequests(app);
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   await describeRoutes(app);
 
   await app.register(
