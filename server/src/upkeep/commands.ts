@@ -1,3 +1,39 @@
-import type { Commands } from '../cli/console';
+import { resolve } from 'node:path';
+import { report, type Commands } from '../cli/console';
 
-export const upkeepCommands: Commands = () => undefined;
+export const upkeepCommands: Commands = (program, io) => {
+  program
+    .command('check')
+    .description('prove that stock, vouchers, payments, refunds and payouts add up')
+    .action(async () => {
+      const [{ auditOrders }, { auditSelling }] = await Promise.all([
+        import('../orders/audit'),
+        import('../selling/audit'),
+      ]);
+      const { db } = await io.market();
+      const faults = [...(await auditOrders(db)), ...(await auditSelling(db))];
+      report(io, { faults }, faults.join('\n') || 'Stock, vouchers, payments, refunds and payouts add up.');
+      if (faults.length > 0) throw new Error(`The books do not add up. Faults: ${faults.length}`);
+    });
+
+  program
+    .command('backup')
+    .description('save the database and the photos; the server may be running')
+    .argument('<folder>', 'a new or empty folder')
+    .action(async (typed: string) => {
+      const { backUp } = await import('./backup');
+      const folder = resolve(typed);
+      const saved = await backUp(await io.market(), folder);
+      report(io, { folder, ...saved }, `Saved the database and ${saved.photoFiles} photo files in ${folder}`);
+    });
+
+  program
+    .command('restore')
+    .description('fill an empty marketplace from a backup, on either database')
+    .argument('<folder>', 'a folder that "toptan backup" made')
+    .action(async (folder: string) => {
+      const { restore } = await import('./restore');
+      const restored = await restore(await io.market(), resolve(folder));
+      report(io, restored, `Restored the database and ${restored.photoFiles} photo files.`);
+    });
+};
