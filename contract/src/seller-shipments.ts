@@ -32,6 +32,9 @@ export const sellerShipmentRow = shipmentHead.extend({
 });
 export type SellerShipmentRow = z.output<typeof sellerShipmentRow>;
 
+const sellerShipmentPage = pageOf(sellerShipmentRow).extend({ counts: z.record(shipmentTab, z.int()) });
+export type SellerShipmentPage = z.output<typeof sellerShipmentPage>;
+
 export const sellerShipment = shipmentHead.extend({
   /** Null once the buyer has deleted their account. */
   address: address.nullable(),
@@ -65,7 +68,7 @@ export const sellerShipmentsRoute = defineRoute({
   schema: {
     summary: "One tab of the store's shipments: waiting ones oldest first, shipped ones newest first",
     querystring: pageQuery.extend({ tab: shipmentTab.optional() }),
-    response: { 200: pageOf(sellerShipmentRow).extend({ counts: z.record(shipmentTab, z.int()) }) },
+    response: { 200: sellerShipmentPage },
   },
 });
 
