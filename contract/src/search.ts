@@ -41,6 +41,7 @@ const searchFields = z.object({
 export const searchQuery = searchFields.refine(({ minPrice = 0, maxPrice = Infinity }) => minPrice <= maxPrice, {
   path: ['minPrice'],
   message: 'Must not be above maxPrice',
+  when: ({ issues }) => issues.length === 0,
 });
 export type SearchQuery = z.output<typeof searchQuery>;
 

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { startServer } from '../support/server';
 import { addProduct, addStore } from '../support/seed';
 import { copies, openShop } from './shop';
 
@@ -94,4 +95,9 @@ it('refuses a malformed parameter by name', async () => {
     }
   }
   expect((await server.get(`/products/suggestions?${malformed[0]}`)).body.message).toBe('q: At most 200 characters');
+});
+
+it('blames an unreadable price for that alone', async () => {
+  const { body } = await (await startServer()).get('/products?minPrice=abc');
+  expect(body.fields).toEqual([{ path: 'minPrice', message: 'Must be lira, such as 149.9' }]);
 });
