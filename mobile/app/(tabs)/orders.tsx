@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { GuestOrders } from '@/components/orders/GuestOrders';
+import { MemberOrders } from '@/components/orders/MemberOrders';
+import { useMember } from '@/stores/session';
 
 export default function OrdersTab(): ReactNode {
-  const { t } = useTranslation();
-  return <ScreenFrame label="Toptan" title={t('common.tabs.orders')} />;
+  const member = useMember();
+  return member ? <MemberOrders key={member.id} /> : <GuestOrders />;
 }

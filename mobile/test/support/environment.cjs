@@ -9,6 +9,7 @@ async function loadHelpers() {
   return {
     ...(await import('../../../e2e/support/marketplace.ts')),
     seed: await import('../../../server/test/support/seed.ts'),
+    orders: await import('../../../server/test/support/orders.ts'),
   };
 }
 

@@ -33,6 +33,19 @@ jest.mock('expo-constants', () => {
   return { ...actual, __esModule: true, default: constants };
 });
 
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  PermissionStatus: { UNDETERMINED: 'undetermined' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied' })),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
 jest.mock('expo-localization', () => {
   const getLocales = () => [{ languageCode: require('./device').device.language }];
   return { getLocales, useLocales: getLocales };
@@ -65,6 +78,7 @@ console.error = (...parts) => String(parts[0]).includes('not wrapped in act') ||
 afterEach(async () => {
   require('@/lib/server-data').serverData.clear();
   require('@/stores/history').useBrowsingHistory.setState({ searches: [], products: [] });
+  require('@/stores/order-tokens').useKeptOrders.setState({ orders: [] });
   require('@/stores/language').chooseLanguage('system');
   await require('@/stores/session').endSession();
   await require('@/lib/saved-answers').savedAnswers.removeAll();
