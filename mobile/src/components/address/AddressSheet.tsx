@@ -8,10 +8,9 @@ import { saveAddress } from '@/api/endpoints/addresses';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { PageSheet } from '@/components/ui/PageSheet';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useDiscardQuestion } from '@/hooks/useLeaveGuard';
 import { SAVED_ADDRESSES_KEY } from '@/hooks/useSavedAddresses';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { discardQuestion } from '@/lib/discard-question';
 import { serverData } from '@/lib/server-data';
 import { useMember } from '@/stores/session';
 import { AddressFields } from './AddressFields';
@@ -22,7 +21,7 @@ const addressForm = z.object({ address });
 export function AddressSheet({ saved, onClose }: { saved?: SavedAddress; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const member = useMember();
-  const { confirm, dialog } = useConfirm();
+  const { mayDiscard, dialog } = useDiscardQuestion();
   const start = saved ?? {
     recipient: member?.name ?? '',
     phone: member?.phone ?? '',
@@ -41,7 +40,7 @@ export function AddressSheet({ saved, onClose }: { saved?: SavedAddress; onClose
   });
 
   async function leave(): Promise<void> {
-    if (!isDirty || (await confirm(discardQuestion()))) onClose();
+    if (!isDirty || (await mayDiscard())) onClose();
   }
 
   return (
