@@ -1,2 +1,4 @@
+import { useCart } from '@/stores/cart';
+
 /** The number on the Cart tab. */
-export const useCartCount = (): number => 0;
+export const useCartCount = (): number => useCart(({ lines }) => lines.length);

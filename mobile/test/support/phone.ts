@@ -80,6 +80,8 @@ afterEach(async () => {
   require('@/stores/history').useBrowsingHistory.setState({ searches: [], products: [] });
   require('@/stores/order-tokens').useKeptOrders.setState({ orders: [] });
   require('@/stores/language').chooseLanguage('system');
+  require('@/stores/cart').emptyCart();
+  require('@/stores/checkout').forgetCheckout();
   await require('@/stores/session').endSession();
   await require('@/lib/saved-answers').savedAnswers.removeAll();
   require('@tanstack/react-query').onlineManager.setOnline(true);

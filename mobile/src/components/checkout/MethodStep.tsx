@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { fetchPaymentMethods } from '@/api/endpoints/checkout';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { useCheckout } from '@/stores/checkout';
+
+export function MethodStep({ onBack, onDone }: { onBack: () => void; onDone: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const query = useQuery({ queryKey: ['payment-methods'], queryFn: fetchPaymentMethods, staleTime: 0 });
+  const kept = useCheckout(({ method }) => method);
+  const chosen = query.data?.find((method) => method === kept) ?? query.data?.[0];
+
+  function keep(): void {
+    useCheckout.setState({ method: chosen });
+    onDone();
+  }
+
+  return (
+    <ScreenFrame
+      back={onBack}
+      label={t('checkout.step', { step: 2 })}
+      title={t('checkout.payment')}
+      footer={<ActionButton label={t('checkout.continue')} disabled={!chosen} onPress={keep} />}
+    >
+      <Loaded query={query}>
+        {(methods) =>
+          methods.length === 0 ? (
+            <Notice text={t('checkout.noMethods')} />
+          ) : (
+            <View role="radiogroup" aria-label={t('checkout.payment')}>
+              {methods.map((method) => (
+                <ChoiceRow
+                  key={method}
+                  role="radio"
+                  title={t(`checkout.${method}`)}
+                  detail={t(`checkout.${method}Detail`)}
+                  checked={method === chosen}
+                  onPress={() => useCheckout.setState({ method })}
+                />
+              ))}
+            </View>
+          )
+        }
+      </Loaded>
+    </ScreenFrame>
+  );
+}
