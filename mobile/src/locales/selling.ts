@@ -42,7 +42,7 @@ export const sellingTexts = defineTexts({
       refunded: 'The buyer was refunded on {{day}}, so this shipment earns nothing.',
     },
     cargo: {
-      title: 'Cargo',
+      title: 'Dispatch',
       company: 'Cargo company',
       trackingNo: 'Tracking number',
       correct: 'Correct tracking',
@@ -86,6 +86,7 @@ export const sellingTexts = defineTexts({
       scheduled: 'Scheduled',
       paid: 'Paid {{day}}',
     },
+    refusals: { WRONG_STATE: "This shipment's status has changed, so nothing was saved." },
   },
   tr: {
     mode: 'Satıcı modu',
@@ -134,7 +135,7 @@ export const sellingTexts = defineTexts({
       refunded: 'Alıcıya {{day}} tarihinde iade yapıldı. Bu gönderiden kazanç oluşmaz.',
     },
     cargo: {
-      title: 'Kargo',
+      title: 'Gönderim',
       company: 'Kargo firması',
       trackingNo: 'Takip numarası',
       correct: 'Takip bilgisini düzelt',
@@ -178,5 +179,6 @@ export const sellingTexts = defineTexts({
       scheduled: 'Planlandı',
       paid: 'Ödendi: {{day}}',
     },
+    refusals: { WRONG_STATE: 'Bu gönderinin durumu değiştiği için işlem yapılmadı.' },
   },
 });

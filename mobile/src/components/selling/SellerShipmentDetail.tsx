@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Section } from '@/components/ui/Section';
@@ -45,11 +44,20 @@ export function SellerShipmentDetail({
       <PackingSlip shipment={shipment} />
       {status !== 'cancelled' && (
         <>
-          <Section title={t('selling.cargo.title')} aside={status === 'shipped' && <TextLink {...correction} />}>
+          <Section
+            title={t('selling.cargo.title')}
+            className="border-y border-hairline py-5"
+            aside={status === 'shipped' && <TextLink {...correction} />}
+          >
             {actions.purpose ? (
               <CargoFields form={actions.form} onSubmit={actions.submit} />
             ) : (
-              <ListRow icon="truck" title={trackingNo ?? ''} detail={shipment.cargoCompany ?? undefined} />
+              <View>
+                <AppText variant="strong" selectable>
+                  {trackingNo}
+                </AppText>
+                <AppText tone="quiet">{shipment.cargoCompany}</AppText>
+              </View>
             )}
           </Section>
           <Section title={t('selling.money.title')}>
