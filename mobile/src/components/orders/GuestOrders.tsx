@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Section } from '@/components/ui/Section';
 import { TextLink } from '@/components/ui/TextLink';
@@ -27,9 +28,10 @@ export function GuestOrders(): ReactNode {
           </View>
         </Section>
       )}
-      <Section title={t('orders.track.title')}>
-        <TrackOrderForm />
-      </Section>
+      <AppText variant="title" role="heading" aria-level={2}>
+        {t('orders.track.title')}
+      </AppText>
+      <TrackOrderForm />
       <TextLink label={t('orders.signIn')} onPress={() => router.push('/sign-in')} className="self-center" />
     </ScreenFrame>
   );

@@ -14,17 +14,17 @@ export function OrderedLine({ line, delivered }: { line: OrderLine; delivered: b
   const { lira } = useFormats();
   const detail = [line.optionLabel, `${line.qty} × ${lira(line.unitPrice)}`].filter(Boolean).join(' · ');
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="gap-2">
       <Pressable
         role="link"
         onPress={() => router.push(`/product/${line.productId}`)}
-        className="flex-1 flex-row items-center gap-3 active:opacity-60"
+        className="flex-row items-center gap-3 active:opacity-60"
       >
         <ProductPicture photo={line.photo} className="w-14" />
         <RowText title={line.title} detail={detail} strong={false} />
       </Pressable>
       {delivered && (
-        <View>
+        <View className="self-end">
           {line.reviewed ? (
             <Tag kind="soft" label={t('orders.rated')} />
           ) : (
