@@ -2,7 +2,6 @@ import { defineTexts } from './define';
 
 export const listingTexts = defineTexts({
   en: {
-    yourStore: 'Your store',
     products: 'Products',
     find: 'Title, brand, stock code or barcode',
     clear: 'Clear search',
@@ -56,7 +55,6 @@ export const listingTexts = defineTexts({
     },
   },
   tr: {
-    yourStore: 'Mağazanız',
     products: 'Ürünler',
     find: 'Ad, marka, stok kodu veya barkod',
     clear: 'Aramayı temizle',

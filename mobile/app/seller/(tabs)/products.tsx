@@ -57,7 +57,7 @@ export default function OwnProductsScreen(): ReactNode {
   return (
     <ScreenFrame
       scroll={false}
-      label={t('listing.yourStore')}
+      label={t('selling.mode')}
       title={t('listing.products')}
       aside={<GlyphButton icon="plus" fill="ink" label={t('listing.add')} onPress={addProduct} />}
       toolbar={findBox}
