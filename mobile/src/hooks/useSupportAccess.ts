@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { idFromRoute } from '@/lib/navigation';
-import { orderHeaders } from '@/stores/order-tokens';
+import { useKeptOrders } from '@/stores/order-tokens';
 import { useMember } from '@/stores/session';
 
 interface SupportAccess {
@@ -14,6 +14,7 @@ interface SupportAccess {
 
 export function useSupportAccess(): SupportAccess {
   const orderId = idFromRoute(useLocalSearchParams().orderId);
-  const allowed = useMember() !== undefined || Object.values(orderHeaders(orderId)).some(Boolean);
+  const holdsToken = useKeptOrders(({ orders }) => orders.some(({ id }) => id === orderId));
+  const allowed = useMember() !== undefined || holdsToken;
   return { orderId, allowed, suffix: orderId ? `?orderId=${orderId}` : '' };
 }

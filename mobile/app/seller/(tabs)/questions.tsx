@@ -30,7 +30,7 @@ export default function SellerQuestionsRoute(): ReactNode {
   }
 
   return (
-    <ScreenFrame label={t('community.sellerMode')} title={t('community.questions')} scroll={false}>
+    <ScreenFrame label={t('selling.mode')} title={t('community.questions')} scroll={false}>
       <PagedList
         list={list}
         header={waiting > 0 && <Notice text={t('community.waiting', { count: waiting })} className="mt-4" />}

@@ -33,7 +33,7 @@ export function OrderedLine({ line, delivered }: { line: OrderLine; delivered: b
               kind="outline"
               icon="star"
               label={t('orders.rate')}
-              onPress={() => router.push(`/review/${line.id}`)}
+              onPress={() => router.push({ pathname: `/review/${line.id}`, params: { title: line.title } })}
             />
           )}
         </View>
