@@ -16,6 +16,21 @@ const NOT_CHARGED = 'Payment not completed, no charge made';
 
 test.beforeEach(async ({ page, server }) => fillCart(page, (await stockTwoStores(server)).drill));
 
+test('a guest orders by transfer, and the order is new once the operator confirms it', async ({ page, server }) => {
+  await reachReview(page, 'Bank transfer');
+  const answer = page.waitForResponse('**/api/orders');
+  await button(page, 'Place order').click();
+  const order = await (await answer).json();
+  for (const text of [order.number, /TR33 ?0006/, order.transferReference])
+    await expect(shown(page, text).first()).toBeVisible();
+  expect(await columnOf(server, 'shipments', 'status')).toEqual(['awaiting_payment']);
+
+  await server.cli('transfer', 'confirm', order.transferReference, '469,90');
+  expect(await columnOf(server, 'shipments', 'status')).toEqual(['new']);
+  await page.goto('/cart');
+  await expect(page.getByRole('heading', { name: 'Your cart is empty' })).toBeVisible();
+});
+
 test('an order whose answer was lost is the same order after a restart', async ({ page, server }) => {
   await reachReview(page, 'Bank transfer');
   await page.route('**/api/orders', (route) => route.fetch().then(() => route.abort()), { times: 1 });
