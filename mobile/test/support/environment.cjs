@@ -9,6 +9,8 @@ async function loadHelpers() {
   return {
     ...(await import('../../../e2e/support/marketplace.ts')),
     seed: await import('../../../server/test/support/seed.ts'),
+    ...(await import('../../../server/src/payments/practice-bank/start.ts')),
+    fetch,
     orders: await import('../../../server/test/support/orders.ts'),
   };
 }
