@@ -23,6 +23,8 @@ function packageSource(): string {
   return join(folder, ...readdirSync(folder));
 }
 
+const typeOf = async (url: string): Promise<string> => (await (await fetch(url)).blob()).type;
+
 async function whileServing(command: string, use: (origin: string) => Promise<void>): Promise<void> {
   const PORT = String(await freePort());
   const env = { PATH: process.env.PATH, PORT };
@@ -32,7 +34,7 @@ async function whileServing(command: string, use: (origin: string) => Promise<vo
   try {
     assert(await waitUntilAnswering(`${origin}/api/health`, child), `${command} answers`);
     const script = /<script src="([^"]+)"/.exec(await (await fetch(`${origin}/search`)).text())?.[1];
-    assert((await fetch(origin + script)).headers.get('content-type')?.includes('javascript'), 'the app is served');
+    assert.match(await typeOf(origin + script), /javascript/, 'the app is served');
     await use(origin);
   } finally {
     child.kill();
@@ -51,7 +53,7 @@ try {
   await whileServing('demo', async (origin) => {
     const [first] = (await search(origin)).items;
     assert.match(first?.title ?? '', /Çay Barda/i);
-    assert.equal((await fetch(origin + first?.photo)).headers.get('content-type'), 'image/webp');
+    assert.equal(await typeOf(origin + first?.photo), 'image/webp');
   });
   await whileServing('serve', async (origin) => {
     assert.equal((await search(origin)).total, 0, "the demo's products stay out of the real marketplace");

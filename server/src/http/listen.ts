@@ -3,6 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import type { Marketplace } from '../marketplace';
 import { startTimedWork } from '../orders/timed-work';
 
+/** A phone that lost its signal in the middle of a request would otherwise hold the stop for minutes. */
+const STOP_PATIENCE_MS = 10_000;
+
 /** Serves until SIGINT or SIGTERM, then lets the requests and timed work under way finish. */
 export async function serveUntilStopped(
   app: FastifyInstance,
@@ -14,5 +17,6 @@ export async function serveUntilStopped(
   onListening(url);
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   market.log.info('stopping');
+  setTimeout(() => app.server.closeAllConnections(), STOP_PATIENCE_MS).unref();
   await Promise.all([app.close(), stopTimedWork()]);
 }
