@@ -18,13 +18,7 @@ export default function AddressBookPage(): ReactNode {
   const [editing, setEditing] = useState<{ saved?: SavedAddress }>();
   const title = t('account.address.title');
 
-  if (!member) {
-    return (
-      <ScreenFrame back title={title}>
-        <SignInPrompt icon="map-pin" message={t('account.address.emptyHint')} />
-      </ScreenFrame>
-    );
-  }
+  if (!member) return <SignInPrompt title={title} icon="map-pin" message={t('account.address.emptyHint')} />;
   return (
     <ScreenFrame
       back

@@ -3,86 +3,71 @@ import type { OrderRequest } from '@toptan/contract/ordering';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardPage } from '@/components/checkout/CardPage';
+import { EmptyCart } from '@/components/cart/EmptyCart';
+import { CardStep } from '@/components/checkout/CardStep';
 import { DeliveryStep } from '@/components/checkout/DeliveryStep';
 import { MethodStep } from '@/components/checkout/MethodStep';
-import { PaymentCheck, type Unpaid } from '@/components/checkout/PaymentCheck';
+import { PaymentCheck } from '@/components/checkout/PaymentCheck';
 import { ReviewStep } from '@/components/checkout/ReviewStep';
-import { BlankSlate } from '@/components/ui/BlankSlate';
-import { FailureNotice } from '@/components/ui/FailureNotice';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import type { Step } from '@/components/checkout/StepFrame';
+import { UnansweredOrder } from '@/components/checkout/UnansweredOrder';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import type { CardVerdict } from '@/hooks/useCardCheck';
 import { useCartCount } from '@/hooks/useCartCount';
 import { useFormats } from '@/hooks/useFormats';
 import { placeOrder } from '@/lib/place-order';
 import { wordOrderFailure } from '@/lib/word-order-failure';
-import { noteCardReturn, useCheckout } from '@/stores/checkout';
+import { noteCardReturn, useCheckout, useUnfinishedOrder } from '@/stores/checkout';
+
+const showConfirmation = (orderId: number): void => router.replace(`/order/${orderId}?placed=1`);
 
 export default function CheckoutRoute(): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { delivery, method, attempt, card } = useCheckout();
+  const { delivery, method } = useCheckout(({ choices }) => choices);
+  const { attempt, card } = useUnfinishedOrder();
   const empty = useCartCount() === 0;
-  const [step, setStep] = useState<'delivery' | 'method' | 'review'>(attempt || card ? 'review' : 'delivery');
-  const [unpaid, setUnpaid] = useState<Unpaid>();
+  const [step, setStep] = useState<Step>(attempt || card ? 'review' : 'delivery');
+  const [verdict, setVerdict] = useState<CardVerdict>();
   const placing = useMutation({
     mutationFn: (request: OrderRequest) => placeOrder(request, formats.language),
-    onMutate: () => setUnpaid(undefined),
+    onMutate: () => setVerdict(undefined),
   });
-  const { data: session, error, isPending: busy } = placing;
+  const { data: placed, error, isPending: busy } = placing;
 
-  function endCardPage(returned: boolean): void {
-    if (returned) noteCardReturn();
-    placing.reset();
-  }
+  // Called only while this screen is open, so a buyer who has left it is not pulled away from another.
+  const place = (request: OrderRequest): void =>
+    placing.mutate(request, { onSuccess: ({ done, orderId }) => done && showConfirmation(orderId) });
 
-  if (session) {
-    const close = <GlyphButton icon="x" fill="wash" label={t('common.close')} onPress={() => endCardPage(false)} />;
-    return (
-      <ScreenFrame title={t('checkout.payment')} aside={close} scroll={false}>
-        <CardPage session={session} onEnd={endCardPage} />
-      </ScreenFrame>
-    );
+  if (card && placed?.session) {
+    const end = (returned: boolean): void => {
+      if (returned) noteCardReturn(card.orderId);
+      placing.reset();
+    };
+    return <CardStep session={placed.session} onEnd={end} />;
   }
-  if (card && !busy) return <PaymentCheck card={card} onUnpaid={setUnpaid} />;
-  if (attempt && (!busy || empty)) {
-    const retry = { label: t('common.retry'), busy, onPress: () => placing.mutate(attempt.request) };
-    return (
-      <ScreenFrame back title={t('checkout.title')}>
-        <FailureNotice error={error} />
-        <BlankSlate
-          icon="refresh-cw"
-          title={t('checkout.unanswered')}
-          message={t('checkout.unansweredDetail')}
-          action={retry}
-        />
-      </ScreenFrame>
-    );
+  if (card && !busy) {
+    const take = (word: CardVerdict): void => (word === 'paid' ? showConfirmation(card.orderId) : setVerdict(word));
+    return <PaymentCheck key={card.orderId} card={card} onVerdict={take} />;
+  }
+  if (attempt && (!busy || empty || !delivery)) {
+    return <UnansweredOrder error={error} busy={busy} onRetry={() => place(attempt.request)} />;
   }
   if (empty) {
     return (
       <ScreenFrame back title={t('checkout.title')}>
-        <BlankSlate
-          icon="shopping-bag"
-          title={t('cart.empty')}
-          action={{ label: t('cart.browse'), onPress: () => router.dismissTo('/') }}
-        />
+        {!busy && !placed && <EmptyCart />}
       </ScreenFrame>
     );
   }
-  if (step === 'delivery' || !delivery) return <DeliveryStep onDone={() => setStep('method')} />;
-  if (step === 'method' || !method)
-    return <MethodStep onBack={() => setStep('delivery')} onDone={() => setStep('review')} />;
 
-  const problem = error ? wordOrderFailure(error, formats) : unpaid && t(`checkout.unpaid.${unpaid}`);
+  const problem = error ? wordOrderFailure(error, formats) : verdict && t(`checkout.verdict.${verdict}`);
+  if (!delivery) return <DeliveryStep problem={problem} onDone={() => setStep('payment')} />;
+  if (step === 'delivery') return <DeliveryStep onDone={() => setStep('payment')} />;
+  if (step === 'payment' || !method) {
+    return <MethodStep onBack={() => setStep('delivery')} onDone={() => setStep('review')} />;
+  }
   return (
-    <ReviewStep
-      delivery={delivery}
-      method={method}
-      problem={problem}
-      busy={busy}
-      onEdit={setStep}
-      onPlace={placing.mutate}
-    />
+    <ReviewStep delivery={delivery} method={method} problem={problem} busy={busy} onEdit={setStep} onPlace={place} />
   );
 }

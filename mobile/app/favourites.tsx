@@ -38,13 +38,11 @@ export default function FavouritesPage(): ReactNode {
     />
   );
 
+  const title = t('catalogue.favourites');
+  if (!member) return <SignInPrompt title={title} icon="heart" message={t('account.favourites.signIn')} />;
   return (
-    <ScreenFrame back title={t('catalogue.favourites')} scroll={!member}>
-      {member ? (
-        <ProductGrid list={list} empty={empty} renderCorner={removeButton} />
-      ) : (
-        <SignInPrompt icon="heart" message={t('account.favourites.signIn')} />
-      )}
+    <ScreenFrame back title={title} scroll={false}>
+      <ProductGrid list={list} empty={empty} renderCorner={removeButton} />
     </ScreenFrame>
   );
 }

@@ -2,6 +2,7 @@ import { MIN_PASSWORD_LENGTH } from '@toptan/contract/account';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/account/EmailField';
 import { PasswordField } from '@/components/account/PasswordField';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FormField } from '@/components/ui/FormField';
@@ -10,6 +11,7 @@ import { OnlineButton } from '@/components/ui/OnlineButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { TextLink } from '@/components/ui/TextLink';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { markFavourite } from '@/lib/favourites';
 import { goBack, idFromRoute } from '@/lib/navigation';
@@ -28,12 +30,14 @@ export default function EntryPage(): ReactNode {
     },
   );
   const resetting = mode === 'reset';
+  const stopResetting = resetting ? () => switchTo('signIn') : undefined;
+  useAndroidBack(stopResetting);
   const newPassword = mode !== 'signIn';
   const tabs = TABS.map((value) => ({ value, label: t(`account.entry.${value}`) }));
 
   return (
     <ScreenFrame
-      back={resetting ? () => switchTo('signIn') : true}
+      back={stopResetting ?? true}
       label="Toptan"
       title={t(`account.entry.${mode}`)}
       footer={
@@ -58,15 +62,7 @@ export default function EntryPage(): ReactNode {
           autoCapitalize="words"
         />
       )}
-      <FormField
-        control={control}
-        name="email"
-        label={t('account.entry.email')}
-        keyboardType="email-address"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField control={control} name="email" label={t('account.entry.email')} />
       {resetting && (
         <FormField
           control={control}

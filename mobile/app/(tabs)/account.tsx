@@ -79,7 +79,7 @@ export default function AccountTab(): ReactNode {
       )}
       {sheet === 'language' && <LanguageSheet onClose={close} />}
       {member && sheet === 'invitation' && <InvitationSheet onClose={close} />}
-      {member && sheet === 'deletion' && <DeletionSheet onClose={close} />}
+      {member && sheet === 'deletion' && <DeletionSheet memberId={member.id} onClose={close} />}
     </ScreenFrame>
   );
 }

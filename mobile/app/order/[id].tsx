@@ -9,7 +9,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { useOrder } from '@/hooks/useOrder';
 import { idFromRoute } from '@/lib/navigation';
 import { orderListKey } from '@/lib/query-keys';
-import { serverData } from '@/lib/server-data';
+import { reload } from '@/lib/reload';
 
 export default function OrderRoute(): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export default function OrderRoute(): ReactNode {
   const justPlaced = placed === '1' && !!order && order.status !== 'cancelled';
 
   const status = order?.status;
-  useEffect(() => void serverData.invalidateQueries({ queryKey: orderListKey() }), [status]);
+  useEffect(() => reload(orderListKey()), [status]);
 
   return (
     <ScreenFrame

@@ -9,8 +9,9 @@ export default function CardReturnRoute(): ReactNode {
   const orderId = idFromRoute(order);
   useFocusEffect(
     useCallback(() => {
-      if (useCheckout.getState().card?.orderId !== orderId) return router.replace(`/order/${orderId}`);
-      if (result === 'success') noteCardReturn();
+      const isOpen = useCheckout.getState().cards.some((card) => card.orderId === orderId);
+      if (!isOpen) return router.replace(`/order/${orderId}`);
+      if (result === 'success') noteCardReturn(orderId);
       router.replace('/checkout');
     }, [result, orderId]),
   );

@@ -1,15 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { reviewForm, type ReviewForm } from '@toptan/contract/reviews';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { writeReview } from '@/api/endpoints/community';
+import { refusalIn } from '@/api/failure';
+import { SignInPrompt } from '@/components/account/SignInPrompt';
 import { StarPicker } from '@/components/community/StarPicker';
 import { AppText } from '@/components/ui/AppText';
-import { BlankSlate } from '@/components/ui/BlankSlate';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -39,12 +41,7 @@ export default function WriteReviewRoute(): ReactNode {
   const submit = form.handleSubmit((values) => sending.mutate(values));
 
   if (!member) {
-    const signIn = { label: t('community.signIn'), onPress: () => router.push('/sign-in') };
-    return (
-      <ScreenFrame title={t('community.writeReview')} back>
-        <BlankSlate icon="star" title={t('community.signInToReview')} action={signIn} />
-      </ScreenFrame>
-    );
+    return <SignInPrompt title={t('community.writeReview')} icon="star" message={t('community.signInToReview')} />;
   }
   return (
     <ScreenFrame
@@ -61,7 +58,11 @@ export default function WriteReviewRoute(): ReactNode {
         hint={t('community.reviewHint')}
         multiline
       />
-      <FailureNotice error={sending.error} />
+      {refusalIn(sending.error, 'NOT_FOUND') ? (
+        <Notice kind="error" text={t('community.notYourOrder')} />
+      ) : (
+        <FailureNotice error={sending.error} />
+      )}
       {guard.dialog}
     </ScreenFrame>
   );

@@ -1,20 +1,18 @@
 import { useEffect } from 'react';
 import { syncCart } from '@/lib/cart-sync';
-import { handCartTo, useCart } from '@/stores/cart';
-import { forgetCheckout } from '@/stores/checkout';
-import { useMember } from '@/stores/session';
+import { passPhoneTo } from '@/lib/changing-hands';
+import { useCart } from '@/stores/cart';
+import { useMemberId } from '@/stores/session';
 import { useIsOnline } from './useIsOnline';
 
 /** Keeps the cart with whoever is signed in, and sends a member's edits whenever there is a connection. */
 export function useCartSync(): void {
-  const memberId = useMember()?.id ?? null;
+  const memberId = useMemberId();
   const online = useIsOnline();
   const lastEdits = useCart(({ unsent }) => (unsent.length > 0 ? unsent : undefined));
 
   useEffect(() => {
-    const { ownerId } = useCart.getState();
-    if (ownerId !== null && ownerId !== memberId) forgetCheckout();
-    handCartTo(memberId);
+    passPhoneTo(memberId);
     if (online) void syncCart();
   }, [memberId, online]);
 

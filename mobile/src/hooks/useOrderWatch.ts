@@ -4,7 +4,7 @@ import { translator } from '@/lib/i18n';
 import { notifyOfOrder, onNotificationTap } from '@/lib/local-notifications';
 import { notifier, type OrderUpdate } from '@/lib/notifier';
 import { showOrder } from '@/lib/own-orders';
-import { useMember } from '@/stores/session';
+import { useMemberId } from '@/stores/session';
 
 function announce({ order, news }: OrderUpdate): void {
   showOrder(order);
@@ -19,7 +19,7 @@ function announce({ order, news }: OrderUpdate): void {
 
 /** Keeps the buyer's orders live on every screen, and notifies of their changes. */
 export function useOrderWatch(): void {
-  const memberId = useMember()?.id;
+  const memberId = useMemberId();
   useEffect(() => notifier.onOrderUpdate(announce), [memberId]);
   useEffect(() => onNotificationTap((orderId) => router.push(`/order/${orderId}`)), []);
 }

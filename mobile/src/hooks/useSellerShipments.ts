@@ -10,12 +10,12 @@ import type { SellerShipment, SellerShipmentPage, ShipmentTab } from '@toptan/co
 import { fetchSellerShipments, openSellerShipment } from '@/api/endpoints/seller-shipments';
 import { refusalIn } from '@/api/failure';
 import { privateKey } from '@/lib/query-keys';
+import { reload } from '@/lib/reload';
 import { serverData } from '@/lib/server-data';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const LISTS_KEY = privateKey('seller-shipments');
 const shipmentKey = (id: number): QueryKey => privateKey('seller-shipment', id);
-const reload = (queryKey: QueryKey): void => void serverData.invalidateQueries({ queryKey });
 
 export const useSellerShipments = (tab: ShipmentTab): PagedQuery<SellerShipmentPage> =>
   usePagedQuery({

@@ -2,12 +2,12 @@ import type { CartLine } from '@toptan/contract/cart';
 import { fetchMemberCart, fetchOffers, sendCartEdits, sendGuestLines } from '@/api/endpoints/cart';
 import { refusalIn } from '@/api/failure';
 import { bareLines, useCart, withEdits } from '@/stores/cart';
-import { useSession } from '@/stores/session';
+import { currentMemberId } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { wordFailure } from './word-failure';
 
 const isOwnedBy = (ownerId: number | null): boolean =>
-  useCart.getState().ownerId === ownerId && (useSession.getState().user?.id ?? null) === ownerId;
+  useCart.getState().ownerId === ownerId && currentMemberId() === ownerId;
 
 async function refreshGuestCart(): Promise<void> {
   const asked = useCart.getState().lines.map(({ variantId }) => variantId);
@@ -20,15 +20,18 @@ async function refreshGuestCart(): Promise<void> {
   }));
 }
 
-/** The server refuses a batch that would overfill the cart, so its lines are then sent singly. */
+/** A batch is refused whole if it is too long or would overfill the cart. It is then sent in halves, removals first. */
 async function sendWhatFits(send: (lines: CartLine[]) => Promise<unknown>, lines: CartLine[]): Promise<void> {
   if (lines.length === 0) return;
   try {
     await send(bareLines(lines));
   } catch (error) {
-    if (!refusalIn(error, 'CART_FULL')) throw error;
+    if (!refusalIn(error, 'CART_FULL') && !refusalIn(error, 'INVALID_REQUEST')) throw error;
     if (lines.length === 1) return showToast(wordFailure(error));
-    for (const line of lines) await sendWhatFits(send, [line]);
+    const inTurn = [...lines.filter(({ qty }) => qty === 0), ...lines.filter(({ qty }) => qty > 0)];
+    const half = Math.ceil(lines.length / 2);
+    await sendWhatFits(send, inTurn.slice(0, half));
+    await sendWhatFits(send, inTurn.slice(half));
   }
 }
 

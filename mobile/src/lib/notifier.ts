@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { Order, OrderShipment } from '@toptan/contract/order';
 import { fetchOrder } from '@/api/endpoints/orders';
 import { refusalIn } from '@/api/failure';
-import { forgetOrder, useKeptOrders } from '@/stores/order-tokens';
+import { forgetKeptOrders, useKeptOrders } from '@/stores/order-tokens';
 import { useSession } from '@/stores/session';
 import { allowNotifications } from './local-notifications';
 import { isOpen, ORDER_POLL_INTERVAL, shipmentsWithNews } from './order-state';
@@ -53,7 +53,7 @@ export const pollingNotifier = (interval = ORDER_POLL_INTERVAL): Notifier => ({
         await read(id).catch((error: unknown) => {
           if (!refusalIn(error, 'NOT_FOUND')) return;
           known.delete(id);
-          forgetOrder(id);
+          forgetKeptOrders((kept) => kept.id === id);
         });
       }
     }

@@ -2,6 +2,7 @@ import type { Order } from '@toptan/contract/order';
 import { fetchOrders, unlockOrder, type OrdersPage } from '@/api/endpoints/orders';
 import { keptOrder } from '@/stores/order-tokens';
 import { orderKey, orderListKey } from './query-keys';
+import { reload } from './reload';
 import { serverData } from './server-data';
 
 /** A page of the member's orders. Locked ones whose token this phone holds are unlocked on the way. */
@@ -13,8 +14,10 @@ export async function fetchOwnOrders(page: number, signal?: AbortSignal): Promis
   return fetchOrders(page, signal);
 }
 
+export const OWN_ORDER_PAGES = { queryKey: orderListKey(), fetchPage: fetchOwnOrders };
+
 /** Shows a newer state of an order on every screen that has it. */
 export function showOrder(order: Order): void {
   serverData.setQueryData(orderKey(order.id), order);
-  void serverData.invalidateQueries({ queryKey: orderListKey() });
+  reload(orderListKey());
 }

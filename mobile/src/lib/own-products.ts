@@ -4,11 +4,10 @@ import type { SellerProduct, SellerProductRow } from '@toptan/contract/seller-pr
 import { refusalIn } from '@/api/failure';
 import type { ListPage } from '@/hooks/usePagedQuery';
 import { listKey, privateKey, productKey } from './query-keys';
+import { reload } from './reload';
 import { serverData } from './server-data';
 
 export const ownProductsKey = (...parts: unknown[]): QueryKey => privateKey('own-products', ...parts);
-
-export const refreshOwnProducts = (): void => void serverData.invalidateQueries({ queryKey: ownProductsKey() });
 
 /** Shows a saved product in the seller's list at once, and has buyers' views of it loaded again. */
 export function showSavedProduct(product: SellerProduct): void {
@@ -23,8 +22,7 @@ export function showSavedProduct(product: SellerProduct): void {
         })),
       },
   );
-  for (const queryKey of [ownProductsKey(), listKey(), productKey(product.id)])
-    void serverData.invalidateQueries({ queryKey });
+  reload(ownProductsKey(), listKey(), productKey(product.id));
 }
 
 /** The present stock, by variant, that a save was refused over. Empty for any other error. */

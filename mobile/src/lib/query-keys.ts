@@ -13,3 +13,4 @@ export const productKey = (id: number): QueryKey => ['product', id];
 export const storeKey = (id: number): QueryKey => ['store', id];
 export const orderKey = (id: number): QueryKey => privateKey('order', id);
 export const orderListKey = (): QueryKey => privateKey('orders');
+export const addressesKey = (): QueryKey => privateKey('addresses');

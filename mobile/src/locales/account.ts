@@ -6,6 +6,10 @@ export const accountTexts = defineTexts({
     welcomeHint: 'Sign in to keep your favourites, addresses and orders. You can also order without an account.',
     membersOnly: 'For members',
     signOut: 'Sign out',
+    leftBehind: {
+      order: 'Your last order is not confirmed yet. Sign in on this phone to finish it.',
+      cart: 'Your cart changes will be sent when you next sign in on this phone.',
+    },
     sellerMode: 'Seller mode',
     support: 'Support',
     entry: {
@@ -103,6 +107,10 @@ export const accountTexts = defineTexts({
       'Favorilerinizi, adreslerinizi ve siparişlerinizi saklamak için giriş yapın. Üye olmadan da sipariş verebilirsiniz.',
     membersOnly: 'Üyelere özel',
     signOut: 'Çıkış yap',
+    leftBehind: {
+      order: 'Son siparişiniz henüz kesinleşmedi. Tamamlamak için bu telefonda giriş yapın.',
+      cart: 'Sepetinizdeki değişiklikler, bu telefonda yeniden giriş yaptığınızda gönderilecek.',
+    },
     sellerMode: 'Satıcı modu',
     support: 'Destek',
     entry: {

@@ -3,7 +3,6 @@ import { defineTexts } from './define';
 export const communityTexts = defineTexts({
   en: {
     send: 'Send',
-    signIn: 'Sign in',
     reviews: 'Reviews',
     reviewCount_one: '{{shown}} review',
     reviewCount_other: '{{shown}} reviews',
@@ -19,7 +18,8 @@ export const communityTexts = defineTexts({
     reviewText: 'Your review (optional)',
     reviewHint: 'It is shown with your first name and the initial of your surname.',
     reviewSent: 'Thank you. Your review is published.',
-    signInToReview: 'Sign in to write a review',
+    signInToReview: 'Sign in to write a review. If you ordered as a guest, sign up with the e-mail of the order.',
+    notYourOrder: "This order doesn't belong to your account, so you can't rate it.",
     questions: 'Questions',
     allQuestions: 'See all questions',
     noAnswers: 'No answered questions yet',
@@ -44,7 +44,6 @@ export const communityTexts = defineTexts({
   },
   tr: {
     send: 'Gönder',
-    signIn: 'Giriş yap',
     reviews: 'Değerlendirmeler',
     reviewCount_one: '{{shown}} değerlendirme',
     reviewCount_other: '{{shown}} değerlendirme',
@@ -60,7 +59,8 @@ export const communityTexts = defineTexts({
     reviewText: 'Yorumunuz (isteğe bağlı)',
     reviewHint: 'Adınız ve soyadınızın baş harfiyle gösterilir.',
     reviewSent: 'Teşekkürler. Değerlendirmeniz yayımlandı.',
-    signInToReview: 'Değerlendirmek için giriş yapın',
+    signInToReview: 'Değerlendirmek için giriş yapın. Üye olmadan sipariş verdiyseniz siparişteki e-postayla üye olun.',
+    notYourOrder: 'Bu sipariş hesabınıza ait olmadığı için değerlendiremezsiniz.',
     questions: 'Sorular',
     allQuestions: 'Tüm soruları gör',
     noAnswers: 'Henüz yanıtlanmış soru yok',

@@ -6,22 +6,26 @@ import { keptOnDevice } from '@/lib/device-storage';
 
 export type HeldLine = MemberCart['lines'][number];
 
-interface CartState {
+/** What the server has not taken from a member yet. */
+interface Backlog {
+  /** Changes, as absolute quantities. 0 removes a line. */
+  unsent: HeldLine[];
+  /** What the member had as a guest. */
+  unmerged: CartLine[];
+}
+
+interface CartState extends Backlog {
   /** Null for a guest. */
   ownerId: number | null;
   lines: HeldLine[];
-  /** A member's changes that the server has not taken yet, as absolute quantities. 0 removes a line. */
-  unsent: HeldLine[];
-  /** What the member had as a guest, until the server has merged it. */
-  unmerged: CartLine[];
   voucher: Voucher | null;
+  /** The backlogs of members who are signed out, by their ids. */
+  waiting: Partial<Record<number, Backlog>>;
 }
 
-const EMPTY: CartState = { ownerId: null, lines: [], unsent: [], unmerged: [], voucher: null };
+const EMPTY: CartState = { ownerId: null, lines: [], unsent: [], unmerged: [], voucher: null, waiting: {} };
 
 export const useCart = create<CartState>()(persist(() => EMPTY, keptOnDevice('cart', 1)));
-
-export const emptyCart = (): void => void useCart.setState(EMPTY);
 
 export const bareLines = (lines: CartLine[]): CartLine[] => lines.map(({ variantId, qty }) => ({ variantId, qty }));
 
@@ -40,30 +44,40 @@ export const lineOf = (offer: Offer, qty: number): HeldLine => ({
   qty,
 });
 
-/** Adds the line or sets its quantity; 0 removes it. */
-export function putLine(line: HeldLine): void {
+function putLines(edits: HeldLine[]): void {
   useCart.setState(({ ownerId, lines, unsent }) => ({
-    lines: withEdits(lines, [line]),
-    unsent: ownerId === null ? unsent : replacing(unsent, line),
+    lines: withEdits(lines, edits),
+    unsent: ownerId === null ? unsent : edits.reduce(replacing, unsent),
   }));
 }
+
+/** Adds the line or sets its quantity; 0 removes it. */
+export const putLine = (line: HeldLine): void => putLines([line]);
 
 export const holdVoucher = (voucher: Voucher | null): void => void useCart.setState({ voucher });
 
-/** A guest's cart goes with them when they sign in. A member's leaves the phone when they sign out. */
-export function handCartTo(ownerId: number | null): void {
-  const cart = useCart.getState();
-  if (cart.ownerId === ownerId) return;
-  useCart.setState(cart.ownerId === null ? { ownerId, unmerged: bareLines(cart.lines) } : { ...EMPTY, ownerId });
+/** A guest's cart goes with them when they sign in, and joins what they left unsent before. */
+export function handCartTo(ownerId: number): void {
+  useCart.setState(({ lines, waiting: { [ownerId]: left, ...waiting } }) => {
+    const isOlder = (line: CartLine): boolean => !lines.some(({ variantId }) => variantId === line.variantId);
+    const unmerged = [...(left?.unmerged.filter(isOlder) ?? []), ...bareLines(lines)];
+    const unsent = left?.unsent.filter(isOlder) ?? [];
+    return { ownerId, lines: withEdits(lines, unsent), unsent, unmerged, waiting };
+  });
 }
 
-/** The server takes them out of a member's cart by itself. */
-export function dropOrderedLines(ordered: CartLine[]): void {
-  const isKept = (line: CartLine): boolean => !ordered.some(({ variantId }) => variantId === line.variantId);
-  useCart.setState(({ lines, unsent, unmerged }) => ({
-    lines: lines.filter(isKept),
-    unsent: unsent.filter(isKept),
-    unmerged: unmerged.filter(isKept),
-    voucher: null,
+/** A member's cart leaves the phone with them, but for its backlog, which waits for their next sign-in. */
+export function takeCartFrom(ownerId: number): void {
+  useCart.setState(({ unsent, unmerged, waiting }) => ({
+    ...EMPTY,
+    waiting: unsent.length + unmerged.length > 0 ? { ...waiting, [ownerId]: { unsent, unmerged } } : waiting,
   }));
+}
+
+export const forgetBacklog = (): void => void useCart.setState({ unsent: [], unmerged: [] });
+
+/** As a member's own removals, since the server knows nothing of an order that they placed as a guest. */
+export function dropOrderedLines(ordered: CartLine[]): void {
+  putLines(ordered.map(({ variantId }) => ({ variantId, qty: 0, title: '', offer: null })));
+  holdVoucher(null);
 }

@@ -3,8 +3,9 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { keptOnDevice } from '@/lib/device-storage';
 import { orderKey } from '@/lib/query-keys';
+import { secretStorage } from '@/lib/secret-storage';
 import { serverData } from '@/lib/server-data';
-import { useSession } from './session';
+import { currentMemberId } from './session';
 
 const KEPT_ORDERS = 30;
 
@@ -12,9 +13,8 @@ export interface KeptOrder {
   id: number;
   number: string;
   createdAt: number;
-  token: string;
   /** Who was signed in when it was kept. It leaves the phone with them. */
-  memberId?: number;
+  memberId: number | null;
 }
 
 /** The orders placed or looked up on this phone, the last kept first. */
@@ -24,25 +24,36 @@ export const useKeptOrders = create<{ orders: KeptOrder[] }>()(
 
 const { getState, setState } = useKeptOrders;
 
+// The keychain is slow and takes only short values, so each token has its own entry, read when it is first needed.
+const tokens = new Map<number, string | null>();
+const entryOf = (orderId: number): string => `order-token-${orderId}`;
+
 export const keptOrder = (orderId: number): KeptOrder | undefined => getState().orders.find(({ id }) => id === orderId);
 
-export const forgetOrder = (orderId: number): void =>
-  void setState({ orders: getState().orders.filter(({ id }) => id !== orderId) });
+export function forgetKeptOrders(isDoomed: (order: KeptOrder, place: number) => boolean): void {
+  const doomed = getState().orders.filter(isDoomed);
+  if (doomed.length === 0) return;
+  setState({ orders: getState().orders.filter((order) => !doomed.includes(order)) });
+  for (const { id } of doomed) {
+    tokens.delete(id);
+    secretStorage.removeItem(entryOf(id)).catch(() => undefined);
+  }
+}
 
-/** Takes the answer of placing or lookup. */
-export function rememberOrder({ orderToken: token, ...order }: OrderWithToken): void {
+/** Takes the answer of placing or lookup. A token that the keychain refuses lasts until the app is closed. */
+export async function rememberOrder({ orderToken, ...order }: OrderWithToken): Promise<void> {
   const { id, number, createdAt } = order;
-  const kept = { id, number, createdAt, token, memberId: useSession.getState().user?.id };
-  setState({ orders: [kept, ...getState().orders.filter((each) => each.id !== id)].slice(0, KEPT_ORDERS) });
+  const kept = { id, number, createdAt, memberId: currentMemberId() };
+  tokens.set(id, orderToken);
+  setState({ orders: [kept, ...getState().orders.filter((each) => each.id !== id)] });
+  forgetKeptOrders((_, place) => place >= KEPT_ORDERS);
   serverData.setQueryData(orderKey(id), order);
+  await secretStorage.setItem(entryOf(id), orderToken).catch(() => undefined);
 }
 
-export function orderHeaders(orderId: number): Record<string, string> {
-  const kept = keptOrder(orderId);
-  return kept ? { 'X-Order-Token': kept.token } : {};
+export async function orderHeaders(orderId: number): Promise<Record<string, string>> {
+  if (!keptOrder(orderId)) return {};
+  const token = tokens.get(orderId) ?? (await secretStorage.getItem(entryOf(orderId)));
+  tokens.set(orderId, token);
+  return token ? { 'X-Order-Token': token } : {};
 }
-
-useSession.subscribe(({ user }, { user: before }) => {
-  if (!before || before.id === user?.id) return;
-  setState({ orders: getState().orders.filter(({ memberId }) => memberId !== before.id) });
-});

@@ -10,6 +10,10 @@ export const useSession = create<Partial<SignedIn>>()(persist(() => ({}), keptOn
 /** Who is signed in, or `undefined` for a guest. */
 export const useMember = (): Profile | undefined => useSession((session) => session.user);
 
+/** Null for a guest. */
+export const useMemberId = (): number | null => useMember()?.id ?? null;
+export const currentMemberId = (): number | null => useSession.getState().user?.id ?? null;
+
 export async function beginSession({ token, user }: SignedIn): Promise<void> {
   await wipePrivateData();
   useSession.setState({ token, user });

@@ -78,11 +78,12 @@ console.error = (...parts) => String(parts[0]).includes('not wrapped in act') ||
 afterEach(async () => {
   require('@/lib/server-data').serverData.clear();
   require('@/stores/history').useBrowsingHistory.setState({ searches: [], products: [] });
-  require('@/stores/order-tokens').useKeptOrders.setState({ orders: [] });
+  require('@/stores/order-tokens').forgetKeptOrders(() => true);
   require('@/stores/language').chooseLanguage('system');
-  require('@/stores/cart').emptyCart();
-  require('@/stores/checkout').forgetCheckout();
   await require('@/stores/session').endSession();
+  for (const store of [require('@/stores/cart').useCart, require('@/stores/checkout').useCheckout])
+    store.setState(store.getInitialState());
+  require('@/stores/toast').hideToast();
   await require('@/lib/saved-answers').savedAnswers.removeAll();
   require('@tanstack/react-query').onlineManager.setOnline(true);
   require('./device').resetDevice();

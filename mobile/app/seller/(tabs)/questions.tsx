@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { serverData } from '@/lib/server-data';
+import { reload } from '@/lib/reload';
 import { useMember } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
@@ -24,7 +24,7 @@ export default function SellerQuestionsRoute(): ReactNode {
 
   async function publish({ id, productId }: SellerQuestion, answer: string): Promise<void> {
     await answerQuestion(id, answer);
-    void serverData.invalidateQueries({ queryKey: answeredQuestionsKey(productId) });
+    reload(answeredQuestionsKey(productId));
     await list.query.refetch();
     showToast(t('community.answerSent'));
   }

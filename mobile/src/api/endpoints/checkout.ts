@@ -1,6 +1,6 @@
 import type { Language } from '@toptan/contract/money';
 import type { OrderWithToken, PaymentMethod } from '@toptan/contract/order';
-import { placeOrderRoute, type OrderRequest } from '@toptan/contract/ordering';
+import { placeOrderRoute } from '@toptan/contract/ordering';
 import {
   cardCheckRoute,
   cardSessionRoute,
@@ -8,16 +8,21 @@ import {
   type CardOutcome,
   type CardSession,
 } from '@toptan/contract/payment';
+import type { OrderAttempt } from '@/stores/checkout';
 import { orderHeaders } from '@/stores/order-tokens';
 import { callRoute } from '../client';
 
 export const fetchPaymentMethods = async (): Promise<PaymentMethod[]> => (await callRoute(paymentMethodsRoute)).methods;
 
-export const sendOrder = (body: OrderRequest, key: string): Promise<OrderWithToken> =>
-  callRoute(placeOrderRoute, { body, headers: { 'Idempotency-Key': key } });
+/** A key is bound to its caller, so a guest's order is sent as a guest's even after they have signed in. */
+export const sendOrder = ({ request, key, memberId }: OrderAttempt): Promise<OrderWithToken> =>
+  callRoute(placeOrderRoute, {
+    body: request,
+    headers: { 'Idempotency-Key': key, ...(memberId === null && { Authorization: undefined }) },
+  });
 
-export const openCardSession = (id: number, language: Language): Promise<CardSession> =>
-  callRoute(cardSessionRoute, { params: { id }, query: { language }, headers: orderHeaders(id) });
+export const openCardSession = async (id: number, language: Language): Promise<CardSession> =>
+  callRoute(cardSessionRoute, { params: { id }, query: { language }, headers: await orderHeaders(id) });
 
 export const checkCardPayment = async (id: number, pageClosed: boolean): Promise<CardOutcome> =>
-  (await callRoute(cardCheckRoute, { params: { id }, body: { pageClosed }, headers: orderHeaders(id) })).outcome;
+  (await callRoute(cardCheckRoute, { params: { id }, body: { pageClosed }, headers: await orderHeaders(id) })).outcome;

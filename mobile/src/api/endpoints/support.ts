@@ -20,15 +20,15 @@ export const supportThreadKey = (id: number): QueryKey => privateKey('support-th
 
 export const supportRequestPages = (orderId: number): PageSource<AnswerOf<typeof supportRequestsRoute>> => ({
   queryKey: [...supportListsKey, orderId],
-  fetchPage: (page, signal) =>
-    callRoute(supportRequestsRoute, { query: { page }, headers: orderHeaders(orderId), signal }),
+  fetchPage: async (page, signal) =>
+    callRoute(supportRequestsRoute, { query: { page }, headers: await orderHeaders(orderId), signal }),
 });
 
-export const openSupportRequest = (body: SupportForm): Promise<SupportThread> =>
-  callRoute(openSupportRoute, { body, headers: orderHeaders(body.orderId ?? 0) });
+export const openSupportRequest = async (body: SupportForm): Promise<SupportThread> =>
+  callRoute(openSupportRoute, { body, headers: await orderHeaders(body.orderId ?? 0) });
 
-export const fetchSupportThread = (id: number, orderId: number, signal?: AbortSignal): Promise<SupportThread> =>
-  callRoute(supportThreadRoute, { params: { id }, headers: orderHeaders(orderId), signal });
+export const fetchSupportThread = async (id: number, orderId: number, signal?: AbortSignal): Promise<SupportThread> =>
+  callRoute(supportThreadRoute, { params: { id }, headers: await orderHeaders(orderId), signal });
 
-export const sendSupportMessage = (id: number, orderId: number, text: string): Promise<SupportThread> =>
-  callRoute(supportReplyRoute, { params: { id }, body: { text }, headers: orderHeaders(orderId) });
+export const sendSupportMessage = async (id: number, orderId: number, text: string): Promise<SupportThread> =>
+  callRoute(supportReplyRoute, { params: { id }, body: { text }, headers: await orderHeaders(orderId) });

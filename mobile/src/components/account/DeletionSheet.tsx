@@ -7,12 +7,13 @@ import { AppText } from '@/components/ui/AppText';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { PageSheet } from '@/components/ui/PageSheet';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { forgetUnfinishedWork } from '@/lib/changing-hands';
 import { wordFailure } from '@/lib/word-failure';
 import { endSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { PasswordField } from './PasswordField';
 
-export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function DeletionSheet({ memberId, onClose }: { memberId: number; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(accountDeletionForm, { password: '' });
   const deletion = useMutation({
@@ -20,6 +21,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
     onError: (error) => form.setError('password', { message: wordFailure(error) }),
     async onSuccess() {
       onClose();
+      forgetUnfinishedWork(memberId);
       await endSession();
       showToast(t('account.deletion.done'));
     },

@@ -6,6 +6,7 @@ import { Keyboard, Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Eyebrow } from '@/components/ui/Eyebrow';
+import { FieldError } from '@/components/ui/FieldError';
 import { Glyph } from '@/components/ui/Glyph';
 import { InputBox } from '@/components/ui/InputBox';
 import { PageSheet } from '@/components/ui/PageSheet';
@@ -47,11 +48,7 @@ export function ProvincePicker({ value, error, onChange }: ProvincePickerProps):
         </AppText>
         <Glyph name="chevron-down" size={18} tone="quiet" />
       </Pressable>
-      {!!error && (
-        <AppText variant="small" tone="alert" role="alert">
-          {error}
-        </AppText>
-      )}
+      <FieldError text={error} />
       {open && (
         <PageSheet tall title={label} onClose={() => setOpen(false)}>
           <InputBox

@@ -25,7 +25,7 @@ export function CartRow({ line }: { line: OfferedLine }): ReactNode {
         className="flex-row items-center gap-3 active:opacity-60"
       >
         <ProductPicture photo={offer.photo} className="w-16" />
-        <RowText title={title} detail={`${offer.optionLabel} · ${lira(offer.price)}`} strong />
+        <RowText title={title} detail={[offer.optionLabel, lira(offer.price)].filter(Boolean).join(' · ')} strong />
         <AppText variant="price">{lira(lineTotal(line))}</AppText>
       </Pressable>
       <View className="flex-row items-start justify-between">

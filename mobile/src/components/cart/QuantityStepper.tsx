@@ -2,7 +2,7 @@ import { MAX_QTY } from '@toptan/contract/cart';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { InputBox } from '@/components/ui/InputBox';
 
@@ -60,11 +60,7 @@ export function QuantityStepper({ title, qty, stock, onChange }: QuantityStepper
           onPress={() => step(1)}
         />
       </View>
-      {invalid && (
-        <AppText variant="small" tone="alert" role="alert">
-          {t('cart.quantityRange', { max: MAX_QTY })}
-        </AppText>
-      )}
+      <FieldError text={invalid && t('cart.quantityRange', { max: MAX_QTY })} />
     </View>
   );
 }

@@ -2,11 +2,11 @@ import type { StoreGroup } from '@toptan/contract/pricing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { AppText } from '@/components/ui/AppText';
 import { useFormats } from '@/hooks/useFormats';
 import type { OfferedLine } from '@/hooks/usePricedCart';
 import { CartRow } from './CartRow';
-import { SumLine } from './CartTotals';
 
 /** One store's lines, with its subtotal and the way to free shipping. */
 export function StoreBasket({ group }: { group: StoreGroup<OfferedLine> }): ReactNode {
@@ -23,8 +23,8 @@ export function StoreBasket({ group }: { group: StoreGroup<OfferedLine> }): Reac
         <CartRow key={line.variantId} line={line} />
       ))}
       <View className="gap-1.5">
-        <SumLine label={t('cart.subtotal')} amount={lira(group.subtotal)} />
-        <SumLine label={t('cart.shipping')} amount={lira(group.shippingFee)} />
+        <AmountRow label={t('cart.subtotal')} amount={group.subtotal} />
+        <AmountRow label={t('cart.shipping')} amount={group.shippingFee} />
         <View aria-hidden className="mt-1 h-1.5 bg-hairline">
           <View className="h-1.5 bg-ink" style={{ width: `${reached * 100}%` }} />
         </View>

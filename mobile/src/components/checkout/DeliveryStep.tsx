@@ -1,90 +1,87 @@
-import { formatPhone, type Address } from '@toptan/contract/contact';
+import { MAX_ADDRESSES } from '@toptan/contract/addresses';
 import { orderRequest } from '@toptan/contract/ordering';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/account/EmailField';
 import { AddressFields } from '@/components/address/AddressFields';
+import { RowBones } from '@/components/skeletons/RowBones';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { FormField } from '@/components/ui/FormField';
-import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSavedAddresses } from '@/hooks/useSavedAddresses';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useCheckout, type Delivery } from '@/stores/checkout';
+import { isSameAddress, typedAddress } from '@/lib/address';
+import { choose, useCheckout } from '@/stores/checkout';
 import { useMember } from '@/stores/session';
+import { AddressChoice } from './AddressChoice';
+import { StepFrame } from './StepFrame';
 
 const deliveryForm = orderRequest.pick({ contact: true, address: true });
 
-export const addressLine = ({ street, district, province }: Address): string => `${street}, ${district}, ${province}`;
-
-const asTyped = ({ recipient, phone, province, district, street }: Address): Address => ({
-  recipient,
-  phone: formatPhone(phone),
-  province,
-  district,
-  street,
-});
-
-export function DeliveryStep({ onDone }: { onDone: () => void }): ReactNode {
+export function DeliveryStep({ problem, onDone }: { problem?: string; onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const member = useMember();
-  const kept = useCheckout(({ delivery }) => delivery);
-  const saved = useSavedAddresses().data ?? [];
-  const name = member?.name ?? '';
+  const { delivery: kept, addressToBook = true } = useCheckout(({ choices }) => choices);
+  const { data: book = [], isLoading } = useSavedAddresses();
+  const keptInBook = kept && book.find((each) => isSameAddress(each, kept.address));
   const form = useSchemaForm(deliveryForm, {
-    contact: kept?.contact ?? { name, email: member?.email ?? '' },
-    address: asTyped(
-      kept?.address ?? saved[0] ?? { recipient: name, phone: '', province: '', district: '', street: '' },
-    ),
+    contact: kept?.contact ?? { name: member?.name ?? '', email: member?.email ?? '' },
+    address: typedAddress(keptInBook ? undefined : kept?.address, member),
   });
-  const { control } = form;
-  const typed = useWatch({ control, name: 'address' });
-  const { dialog } = useLeaveGuard(form.formState.isDirty);
+  const { control, formState } = form;
+  const { dialog } = useLeaveGuard(formState.isDirty);
 
-  function keep(delivery: Delivery): void {
-    useCheckout.setState({ delivery });
-    onDone();
+  // Until the buyer picks, it is the address they gave last time or else the newest. Null is one that they type.
+  const [pickedId, pick] = useState<number | null>();
+  const suggested = formState.dirtyFields.address ? undefined : kept ? keptInBook : book[0];
+  const saved = pickedId === undefined ? suggested : book.find(({ id }) => id === pickedId);
+  const mayBook = !!member && book.length < MAX_ADDRESSES;
+
+  function submit(): Promise<void> {
+    if (saved) form.setValue('address', typedAddress(saved));
+    return form.handleSubmit((delivery) => {
+      choose({ delivery, addressToBook: !saved && mayBook ? addressToBook : undefined });
+      onDone();
+    })();
   }
 
+  const footer = (
+    <>
+      {problem && <Notice kind="error" text={problem} />}
+      <ActionButton label={t('checkout.continue')} disabled={isLoading} onPress={submit} />
+    </>
+  );
   return (
-    <ScreenFrame
-      back
-      label={t('checkout.step', { step: 1 })}
-      title={t('checkout.delivery')}
-      footer={<ActionButton label={t('checkout.continue')} onPress={form.handleSubmit(keep)} />}
-    >
+    <StepFrame step="delivery" footer={footer}>
       <FormField
         control={control}
         name="contact.name"
-        label={t('checkout.name')}
+        label={t('account.entry.name')}
         autoComplete="name"
         autoCapitalize="words"
       />
-      <FormField
-        control={control}
-        name="contact.email"
-        label={t('checkout.email')}
-        autoComplete="email"
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <Section title={t('checkout.address')}>
-        {saved.map((each) => (
-          <ChoiceRow
-            key={each.id}
-            role="radio"
-            title={each.recipient}
-            detail={addressLine(each)}
-            checked={each.recipient === typed.recipient && addressLine(each) === addressLine(typed)}
-            onPress={() => form.setValue('address', asTyped(each), { shouldValidate: true })}
-          />
-        ))}
-        <AddressFields control={control} />
+      <EmailField control={control} name="contact.email" label={t('account.entry.email')} />
+      <Section title={t('checkout.address')} className="border-t border-hairline pt-5">
+        {isLoading && <RowBones rows={2} />}
+        {book.length > 0 && <AddressChoice book={book} chosenId={saved?.id ?? null} onPick={pick} />}
+        {!isLoading && !saved && (
+          <>
+            <AddressFields control={control} />
+            {mayBook && (
+              <ChoiceRow
+                role="checkbox"
+                title={t('checkout.addressToBook')}
+                checked={addressToBook}
+                onPress={() => choose({ addressToBook: !addressToBook })}
+              />
+            )}
+          </>
+        )}
       </Section>
       {dialog}
-    </ScreenFrame>
+    </StepFrame>
   );
 }

@@ -7,25 +7,24 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
-import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { useCheckout } from '@/stores/checkout';
+import { choose, useCheckout } from '@/stores/checkout';
+import { StepFrame } from './StepFrame';
 
 export function MethodStep({ onBack, onDone }: { onBack: () => void; onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const query = useQuery({ queryKey: ['payment-methods'], queryFn: fetchPaymentMethods, staleTime: 0 });
-  const kept = useCheckout(({ method }) => method);
+  const kept = useCheckout(({ choices }) => choices.method);
   const chosen = query.data?.find((method) => method === kept) ?? query.data?.[0];
 
   function keep(): void {
-    useCheckout.setState({ method: chosen });
+    choose({ method: chosen });
     onDone();
   }
 
   return (
-    <ScreenFrame
-      back={onBack}
-      label={t('checkout.step', { step: 2 })}
-      title={t('checkout.payment')}
+    <StepFrame
+      step="payment"
+      onBack={onBack}
       footer={<ActionButton label={t('checkout.continue')} disabled={!chosen} onPress={keep} />}
     >
       <Loaded query={query}>
@@ -41,13 +40,13 @@ export function MethodStep({ onBack, onDone }: { onBack: () => void; onDone: () 
                   title={t(`checkout.${method}`)}
                   detail={t(`checkout.${method}Detail`)}
                   checked={method === chosen}
-                  onPress={() => useCheckout.setState({ method })}
+                  onPress={() => choose({ method })}
                 />
               ))}
             </View>
           )
         }
       </Loaded>
-    </ScreenFrame>
+    </StepFrame>
   );
 }

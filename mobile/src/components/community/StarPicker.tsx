@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { Eyebrow } from '@/components/ui/Eyebrow';
+import { FieldError } from '@/components/ui/FieldError';
 
 const CHOICES = [1, 2, 3, 4, 5];
 
@@ -34,11 +34,7 @@ export function StarPicker({ value, onChange, invalid }: StarPickerProps): React
           </Pressable>
         ))}
       </View>
-      {invalid && (
-        <AppText variant="small" tone="alert" role="alert">
-          {t('community.chooseStars')}
-        </AppText>
-      )}
+      <FieldError text={invalid && t('community.chooseStars')} />
     </View>
   );
 }

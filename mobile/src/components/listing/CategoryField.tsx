@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
+import { FieldError } from '@/components/ui/FieldError';
 import { Section } from '@/components/ui/Section';
 import { useFormats } from '@/hooks/useFormats';
 import type { ProductFormState } from '@/hooks/useProductEditor';
@@ -26,11 +26,7 @@ export function CategoryField({ control }: Pick<ProductFormState, 'control'>): R
           />
         ))}
       </View>
-      {fieldState.error && (
-        <AppText variant="small" tone="alert" role="alert">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError text={fieldState.error?.message} />
     </Section>
   );
 }

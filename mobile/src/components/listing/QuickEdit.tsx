@@ -6,12 +6,13 @@ import { View } from 'react-native';
 import { sendQuickEdit } from '@/api/endpoints/seller-products';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FailureNotice } from '@/components/ui/FailureNotice';
-import { FormField } from '@/components/ui/FormField';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { useFormats } from '@/hooks/useFormats';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { changedStocks, refreshOwnProducts, showSavedProduct } from '@/lib/own-products';
+import { changedStocks, ownProductsKey, showSavedProduct } from '@/lib/own-products';
 import { priceAndStock, stockEdit, typedFigures, type OwnVariant } from '@/lib/product-draft';
+import { reload } from '@/lib/reload';
+import { FigureFields } from './FigureFields';
 
 /** A variant's price and stock, changed in the list. Only what the seller changed is sent. */
 export function QuickEdit({ variant, onClose }: { variant: OwnVariant; onClose: () => void }): ReactNode {
@@ -32,7 +33,7 @@ export function QuickEdit({ variant, onClose }: { variant: OwnVariant; onClose: 
       if (stock === undefined) return;
       setSeen({ ...seen, stock });
       setError('stock', { message: t('listing.stockIsNow', { stock }) });
-      refreshOwnProducts();
+      reload(ownProductsKey());
     },
   });
 
@@ -44,24 +45,7 @@ export function QuickEdit({ variant, onClose }: { variant: OwnVariant; onClose: 
 
   return (
     <View className="gap-3 pb-3 pt-1">
-      <View className="flex-row gap-3">
-        <FormField
-          control={control}
-          name="price"
-          label={t('listing.price')}
-          inputMode="decimal"
-          selectTextOnFocus
-          className="flex-1"
-        />
-        <FormField
-          control={control}
-          name="stock"
-          label={t('listing.stock')}
-          inputMode="numeric"
-          selectTextOnFocus
-          className="flex-1"
-        />
-      </View>
+      <FigureFields control={control} price="price" stock="stock" />
       <FailureNotice error={error} />
       <View className="flex-row items-start gap-3">
         <View className="flex-1">

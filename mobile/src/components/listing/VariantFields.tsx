@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { TextLink } from '@/components/ui/TextLink';
 import type { ProductFormState } from '@/hooks/useProductEditor';
 import { BLANK_VARIANT } from '@/lib/product-draft';
+import { FigureFields } from './FigureFields';
 
 export function VariantFields({ control }: Pick<ProductFormState, 'control'>): ReactNode {
   const { t } = useTranslation();
@@ -24,22 +25,7 @@ export function VariantFields({ control }: Pick<ProductFormState, 'control'>): R
             label={t('listing.option', { number: at + 1 })}
             hint={several ? undefined : t('listing.optionHint')}
           />
-          <View className="flex-row gap-3">
-            <FormField
-              control={control}
-              name={`variants.${at}.price`}
-              label={t('listing.price')}
-              inputMode="decimal"
-              className="flex-1"
-            />
-            <FormField
-              control={control}
-              name={`variants.${at}.stock`}
-              label={t('listing.stock')}
-              inputMode="numeric"
-              className="flex-1"
-            />
-          </View>
+          <FigureFields control={control} price={`variants.${at}.price`} stock={`variants.${at}.stock`} />
           {several && (
             <TextLink
               label={t('listing.removeOption', { number: at + 1 })}

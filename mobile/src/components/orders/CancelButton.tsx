@@ -10,6 +10,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useFormats } from '@/hooks/useFormats';
 import { showOrder } from '@/lib/own-orders';
 import { listKey, orderKey, productKey } from '@/lib/query-keys';
+import { reload } from '@/lib/reload';
 import { serverData } from '@/lib/server-data';
 import { showToast } from '@/stores/toast';
 
@@ -24,13 +25,13 @@ export function CancelButton({ order, shipment }: { order: Order; shipment?: Ord
       await serverData.cancelQueries({ queryKey: orderKey(order.id) });
       showOrder(cancelled);
       const products = order.shipments.flatMap(({ lines }) => lines.map(({ productId }) => productKey(productId)));
-      for (const queryKey of [listKey(), ...products]) void serverData.invalidateQueries({ queryKey });
+      reload(listKey(), ...products);
     },
     onError(failure) {
       if (!refusalIn(failure, 'WRONG_STATE')) return;
       // The newer state takes this button away, so the message can't stand beside it.
       showToast(t('orders.cancel.tooLate'));
-      void serverData.invalidateQueries({ queryKey: orderKey(order.id) });
+      reload(orderKey(order.id));
     },
   });
   const question = shipment

@@ -8,8 +8,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Section } from '@/components/ui/Section';
 import { TextLink } from '@/components/ui/TextLink';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { fetchOwnOrders } from '@/lib/own-orders';
-import { orderListKey } from '@/lib/query-keys';
+import { OWN_ORDER_PAGES } from '@/lib/own-orders';
 import { useKeptOrders } from '@/stores/order-tokens';
 import { KeptOrderRow } from './KeptOrderRow';
 import { OrderRow } from './OrderRow';
@@ -18,7 +17,7 @@ import { UnlockSheet } from './UnlockSheet';
 
 export function MemberOrders(): ReactNode {
   const { t } = useTranslation();
-  const list = usePagedQuery({ queryKey: orderListKey(), fetchPage: fetchOwnOrders });
+  const list = usePagedQuery(OWN_ORDER_PAGES);
   const [tracking, setTracking] = useState(false);
   const [unlocking, setUnlocking] = useState<number>();
   const others = useKeptOrders().orders.filter((kept) => !list.items.some(({ id }) => id === kept.id));

@@ -1,9 +1,9 @@
-import { formatPhone } from '@toptan/contract/contact';
 import type { Order } from '@toptan/contract/order';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AddressText } from '@/components/address/AddressText';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
@@ -46,15 +46,8 @@ export function OrderDetail({ order, justPlaced }: { order: Order; justPlaced: b
       </Section>
       <OrderPayment order={order} />
       {address && (
-        <Section title={t('orders.address')}>
-          <AppText>
-            {[
-              address.recipient,
-              address.street,
-              `${address.district} / ${address.province}`,
-              formatPhone(address.phone),
-            ].join('\n')}
-          </AppText>
+        <Section title={t('checkout.address')}>
+          <AddressText address={address} />
         </Section>
       )}
       <View className="gap-3">

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { lookUpOrder } from '@/api/endpoints/orders';
 import { refusalIn } from '@/api/failure';
+import { EmailField } from '@/components/account/EmailField';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { showOrder } from '@/lib/own-orders';
 import { rememberOrder } from '@/stores/order-tokens';
 
 export function TrackOrderForm({ onFound }: { onFound?: () => void }): ReactNode {
@@ -19,9 +19,8 @@ export function TrackOrderForm({ onFound }: { onFound?: () => void }): ReactNode
   const form = useSchemaForm(lookUpOrderRoute.schema.body, { number: '', email: '' });
   const { mutate, error, isPending } = useMutation({
     mutationFn: lookUpOrder,
-    onSuccess({ orderToken, ...order }) {
-      rememberOrder({ ...order, orderToken });
-      showOrder(order);
+    async onSuccess(order) {
+      await rememberOrder(order);
       form.reset();
       onFound?.();
       router.push(`/order/${order.id}`);
@@ -39,14 +38,10 @@ export function TrackOrderForm({ onFound }: { onFound?: () => void }): ReactNode
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('email')}
       />
-      <FormField
+      <EmailField
         control={form.control}
         name="email"
         label={t('orders.track.email')}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
         onSubmitEditing={() => void submit()}
       />
       {refusalIn(error, 'NOT_FOUND') ? (

@@ -1,8 +1,8 @@
-import { formatPhone } from '@toptan/contract/contact';
 import type { SellerShipment } from '@toptan/contract/seller-shipments';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AddressText } from '@/components/address/AddressText';
 import { ProductPicture } from '@/components/catalogue/ProductPicture';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,13 +30,7 @@ export function PackingSlip({ shipment: { lines, address } }: { shipment: Seller
       </Section>
       <Section title={t('selling.shipment.address')}>
         {address ? (
-          <View>
-            <AppText variant="strong" selectable>
-              {address.recipient}
-            </AppText>
-            <AppText selectable>{`${address.street}\n${address.district} / ${address.province}`}</AppText>
-            <AppText selectable>{formatPhone(address.phone)}</AppText>
-          </View>
+          <AddressText address={address} />
         ) : (
           <AppText tone="quiet">{t('selling.shipment.deletedBuyer')}</AppText>
         )}

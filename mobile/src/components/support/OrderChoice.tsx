@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { fetchOrders } from '@/api/endpoints/orders';
 import { Chip } from '@/components/ui/Chip';
 import { Eyebrow } from '@/components/ui/Eyebrow';
 import { useFormats } from '@/hooks/useFormats';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { privateKey } from '@/lib/query-keys';
+import { OWN_ORDER_PAGES } from '@/lib/own-orders';
 
 interface OrderChoiceProps {
   value: number | undefined;
@@ -17,7 +16,7 @@ interface OrderChoiceProps {
 export function OrderChoice({ value, onChange }: OrderChoiceProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { items } = usePagedQuery({ queryKey: privateKey('support-orders'), fetchPage: fetchOrders, staleTime: 0 });
+  const { items } = usePagedQuery(OWN_ORDER_PAGES);
   const orders = items.filter((order) => !order.locked);
   if (orders.length === 0) return null;
   return (

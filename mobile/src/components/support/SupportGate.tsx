@@ -1,23 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate } from '@/components/ui/BlankSlate';
-import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { SignInPrompt } from '@/components/account/SignInPrompt';
 import { TextLink } from '@/components/ui/TextLink';
+import { openTab } from '@/lib/open-tab';
 
 /** What a guest without an order sees in place of a support screen. */
 export function SupportGate(): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScreenFrame title={t('support.title')} back>
-      <BlankSlate
-        icon="life-buoy"
-        title={t('support.guestTitle')}
-        message={t('support.guestHint')}
-        action={{ label: t('support.signIn'), onPress: () => router.push('/sign-in') }}
-      >
-        <TextLink label={t('support.toOrders')} onPress={() => router.dismissTo('/orders')} />
-      </BlankSlate>
-    </ScreenFrame>
+    <SignInPrompt title={t('support.title')} icon="life-buoy" message={t('support.guestHint')}>
+      <TextLink label={t('support.toOrders')} onPress={() => openTab('/orders')} />
+    </SignInPrompt>
   );
 }
