@@ -27,10 +27,10 @@ function postgresUser(): { uid: number; gid: number } | undefined {
   return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
-/** Starts a PostgreSQL of our own on loopback, with default durability, in a temporary folder. */
-export async function startPostgres(): Promise<ScratchPostgres> {
+/** Starts a PostgreSQL of our own on loopback, with default durability. Its data is temporary, unless `keptIn` a folder. */
+export async function startPostgres(keptIn?: string): Promise<ScratchPostgres> {
   const [programs, user, port] = [programFolder(), postgresUser(), await freePort()];
-  const folder = mkdtempSync(join(tmpdir(), 'toptan-postgres-'));
+  const folder = keptIn ?? mkdtempSync(join(tmpdir(), 'toptan-postgres-'));
   if (user) chownSync(folder, user.uid, user.gid);
   const run = (program: string, ...args: string[]): void => {
     execFileSync(join(programs, program), ['-D', 'data', ...args], { ...user, cwd: folder, stdio: 'pipe' });
@@ -38,7 +38,8 @@ export async function startPostgres(): Promise<ScratchPostgres> {
   const start = (): void => run('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ${folder} -N 200`);
   const stop = (): void => run('pg_ctl', 'stop', '-m', 'immediate');
 
-  run('initdb', '-U', 'toptan', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  if (!existsSync(join(folder, 'data')))
+    run('initdb', '-U', 'toptan', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   start();
   return {
     url: `postgres://toptan@127.0.0.1:${port}/postgres`,
@@ -47,6 +48,7 @@ export async function startPostgres(): Promise<ScratchPostgres> {
       start();
     },
     remove: () => {
+      if (keptIn) return run('pg_ctl', 'stop');
       stop();
       rmSync(folder, { recursive: true, force: true });
     },
