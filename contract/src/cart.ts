@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { storeFront } from './catalogue';
+import { categoryId } from './categories';
 import { money } from './money';
 import { defineRoute } from './route';
 import { voucher, voucherCode } from './voucher';
@@ -19,6 +20,7 @@ export const offer = z.object({
   variantId: id,
   productId: id,
   title: z.string(),
+  categoryId,
   optionLabel: z.string(),
   price: money,
   stock: z.int(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { categoryId } from './categories';
 import { address } from './contact';
 import { money } from './money';
 import { day, id, instant } from './wire';
@@ -26,6 +27,7 @@ export const orderLine = z.object({
   variantId: id,
   productId: id,
   title: z.string(),
+  categoryId,
   optionLabel: z.string(),
   /** The thumbnail's path. */
   photo: z.string().nullable(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { categoryId } from './categories';
 import { defineRoute } from './route';
 import { id, idParams, instant, pageOf, pageQuery, typedText } from './wire';
 
@@ -19,7 +20,7 @@ export const question = z.object({
 });
 export type Question = z.output<typeof question>;
 
-export const sellerQuestion = question.extend({ productTitle: z.string(), photo: z.string().nullable() });
+export const sellerQuestion = question.extend({ productTitle: z.string(), categoryId, photo: z.string().nullable() });
 export type SellerQuestion = z.output<typeof sellerQuestion>;
 
 export const answeredQuestionsRoute = defineRoute({

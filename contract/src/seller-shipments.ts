@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { categoryId } from './categories';
 import { address } from './contact';
 import { money } from './money';
 import { shipmentStatus } from './order';
@@ -42,6 +43,7 @@ export const sellerShipment = shipmentHead.extend({
     z.object({
       id,
       title: z.string(),
+      categoryId,
       optionLabel: z.string(),
       sku: z.string().nullable(),
       photo: z.string().nullable(),

@@ -13,7 +13,7 @@ export async function readOffers(db: Db, variantIds: number[]): Promise<Map<numb
     .innerJoin('products', 'products.id', 'variants.productId')
     .innerJoin('stores', 'stores.id', 'products.storeId')
     .select(['variants.id as variantId', 'productId', 'title', 'optionLabel', 'price', 'stock', 'photos'])
-    .select(['dispatchDays', 'storeId', 'name', 'freeShippingThreshold', 'shippingFee'])
+    .select(['categoryId', 'dispatchDays', 'storeId', 'name', 'freeShippingThreshold', 'shippingFee'])
     .where('variants.id', 'in', variantIds)
     .where('archived', '=', 0)
     .where(productIsVisible)

@@ -49,7 +49,7 @@ export async function questionsToStore(
   const own = shownQuestions(db).where('questions.storeId', '=', storeId);
   const titled = own
     .innerJoin('products', 'products.id', 'questions.productId')
-    .select(['title as productTitle', 'photos'])
+    .select(['title as productTitle', 'categoryId', 'photos'])
     .orderBy(isUnanswered, 'desc')
     .orderBy('questions.id', 'desc');
   const questions = await readPage(titled, page, await countOf(own));

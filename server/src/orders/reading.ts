@@ -25,7 +25,7 @@ async function readShipments(db: Db, orderId: number): Promise<OrderParts['shipm
     .selectFrom('orderLines')
     .innerJoin('products', 'products.id', 'orderLines.productId')
     .selectAll('orderLines')
-    .select('photos')
+    .select(['categoryId', 'photos'])
     .where(
       'shipmentId',
       'in',

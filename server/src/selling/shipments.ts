@@ -22,7 +22,7 @@ async function readShipments(db: Db, storeId: number, ids: number[]): Promise<Se
     .selectFrom('orderLines')
     .innerJoin('products', 'products.id', 'orderLines.productId')
     .selectAll('orderLines')
-    .select(['sku', 'photos'])
+    .select(['sku', 'categoryId', 'photos'])
     .where('shipmentId', 'in', ids)
     .orderBy('orderLines.id')
     .execute();

@@ -19,7 +19,9 @@ it('goes to the seller without a name, and is public once answered', async () =>
   const { seller, ask, shown, inbox } = await withProduct();
   const question = await ask('Kolide kaç adet var?');
   expect(Object.keys(question).sort()).toEqual(['answer', 'answeredAt', 'createdAt', 'id', 'productId', 'text']);
-  expect((await inbox()).items).toEqual([{ ...question, productTitle: 'Çay Bardağı', photo: null }]);
+  expect((await inbox()).items).toEqual([
+    { ...question, categoryId: 'kitchenware', productTitle: 'Çay Bardağı', photo: null },
+  ]);
   expect(await shown()).toEqual([]);
 
   await seller.put(`/questions/${question.id}/answer`, { answer: '72 adet.' });

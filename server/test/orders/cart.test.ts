@@ -18,6 +18,7 @@ it('tells a guest what the variants cost now, and leaves out what is not on sale
   expect((await server.get(`/cart/offers?variantIds=${a.id},${b.id},999`)).body.offers).toEqual([
     {
       variantId: String(a.id),
+      categoryId: 'kitchenware',
       productId: String(a.productId),
       title: 'Çay Bardağı',
       optionLabel: 'Adet',

@@ -24,9 +24,12 @@ export function AddToCart({ product, variant }: { product: ProductPage; variant:
     if (held >= variant.stock) return showToast(t('cart.onlyLeft', { stock: variant.stock }));
     if (held >= MAX_QTY) return showToast(t('cart.quantityRange', { max: MAX_QTY }));
     if (held === 0 && lines.length >= MAX_LINES) return showToast(t('cart.refusals.CART_FULL'));
-    const { id: productId, title, dispatchDays, store, thumbnails } = product;
+    const { id: productId, title, categoryId, dispatchDays, store, thumbnails } = product;
     putLine(
-      lineOf({ ...terms, variantId, productId, title, dispatchDays, store, photo: thumbnails[0] ?? null }, held + 1),
+      lineOf(
+        { ...terms, variantId, productId, title, categoryId, dispatchDays, store, photo: thumbnails[0] ?? null },
+        held + 1,
+      ),
     );
   }
 
