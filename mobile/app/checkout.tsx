@@ -56,7 +56,7 @@ export default function CheckoutRoute(): ReactNode {
   if (empty) {
     return (
       <ScreenFrame back title={t('checkout.title')}>
-        {!busy && !placed && <EmptyCart />}
+        {!busy && !placed?.done && <EmptyCart />}
       </ScreenFrame>
     );
   }

@@ -1,17 +1,12 @@
 import { MAX_LINES, MAX_QTY } from '@toptan/contract/cart';
 import type { ProductPage, ProductVariant } from '@toptan/contract/catalogue';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { openTab } from '@/lib/open-tab';
 import { lineOf, putLine, useCart } from '@/stores/cart';
 import { showToast } from '@/stores/toast';
-
-function openCart(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/cart');
-}
 
 /** The product page's footer. */
 export function AddToCart({ product, variant }: { product: ProductPage; variant: ProductVariant }): ReactNode {
@@ -35,7 +30,9 @@ export function AddToCart({ product, variant }: { product: ProductPage; variant:
 
   return (
     <View className="flex-row gap-2">
-      {held > 0 && <ActionButton kind="outline" label={t('cart.inCart', { qty: held })} onPress={openCart} />}
+      {held > 0 && (
+        <ActionButton kind="outline" label={t('cart.inCart', { qty: held })} onPress={() => openTab('/cart')} />
+      )}
       <ActionButton label={t('cart.add')} disabled={variant.stock === 0} onPress={add} className="flex-1" />
     </View>
   );

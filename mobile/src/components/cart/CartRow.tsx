@@ -24,7 +24,7 @@ export function CartRow({ line }: { line: OfferedLine }): ReactNode {
         onPress={() => router.push(`/product/${offer.productId}?variant=${offer.variantId}`)}
         className="flex-row items-center gap-3 active:opacity-60"
       >
-        <ProductPicture photo={offer.photo} className="w-16" />
+        <ProductPicture photo={offer.photo} categoryId={offer.categoryId} className="w-16" />
         <RowText title={title} detail={[offer.optionLabel, lira(offer.price)].filter(Boolean).join(' · ')} strong />
         <AppText variant="price">{lira(lineTotal(line))}</AppText>
       </Pressable>

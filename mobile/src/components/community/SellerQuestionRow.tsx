@@ -16,7 +16,7 @@ export function SellerQuestionRow(props: { question: SellerQuestion; onAnswer: (
   return (
     <View className="gap-3 border-b border-hairline py-4">
       <View className="flex-row items-center gap-3">
-        <ProductPicture photo={question.photo} className="w-11" />
+        <ProductPicture photo={question.photo} categoryId={question.categoryId} className="w-11" />
         <RowText title={question.productTitle} detail={formats.dateTime(question.createdAt)} strong={false} />
       </View>
       <QuestionText question={question} />

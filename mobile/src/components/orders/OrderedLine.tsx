@@ -20,7 +20,7 @@ export function OrderedLine({ line, delivered }: { line: OrderLine; delivered: b
         onPress={() => router.push(`/product/${line.productId}`)}
         className="flex-row items-center gap-3 active:opacity-60"
       >
-        <ProductPicture photo={line.photo} className="w-14" />
+        <ProductPicture photo={line.photo} categoryId={line.categoryId} className="w-14" />
         <RowText title={line.title} detail={detail} strong={false} />
       </Pressable>
       {delivered && (

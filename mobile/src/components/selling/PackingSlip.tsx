@@ -22,7 +22,7 @@ export function PackingSlip({ shipment: { lines, address } }: { shipment: Seller
               key={line.id}
               title={line.title}
               detail={[line.optionLabel, line.sku, formats.lira(line.unitPrice)].filter(Boolean).join(' · ')}
-              leading={<ProductPicture photo={line.photo} className="w-14" />}
+              leading={<ProductPicture photo={line.photo} categoryId={line.categoryId} className="w-14" />}
               trailing={<AppText variant="price">× {formats.count(line.qty)}</AppText>}
             />
           ))}
