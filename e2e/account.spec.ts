@@ -1,26 +1,13 @@
+import { addMember } from '../server/test/support/seed';
 import { button, expectAccessible, stockSmallShop, tile } from './support/browsing';
 import { expect, test } from './support/marketplace';
+import { field, fill, openAs, shown } from './support/screens';
 
 const AYSE = { name: 'Ayşe Kaya', email: 'ayse@example.com', password: 'uzun-bir-parola' };
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const shown = (page, text) => expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
-
-async function fill(page, values) {
-  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
-}
 
 async function signIn(page) {
   await fill(page, { 'E-mail': AYSE.email, Password: AYSE.password });
   await button(page, 'Sign in').click();
-}
-
-async function openAccountAsMember(page, server) {
-  const { body } = await server.post('/auth/signup', AYSE);
-  await page.goto('/account');
-  await button(page, 'Sign in').click();
-  await signIn(page);
-  await expect(button(page, 'Sign out')).toBeVisible();
-  return server.as(body.token);
 }
 
 test('signing up names bad input on its field, keeps the rest, and lasts until the account is deleted', async ({
@@ -32,23 +19,23 @@ test('signing up names bad input on its field, keeps the rest, and lasts until t
   await button(page, 'Sign up').click();
   await fill(page, { 'Full name': 'Ali Demir', 'E-mail': 'ali@', Password: AYSE.password });
   await button(page, 'Sign up').click();
-  await shown(page, 'Enter an e-mail address, such as ayse@example.com');
+  await expect(shown(page, 'Enter an e-mail address, such as ayse@example.com')).toBeVisible();
   await fill(page, { 'E-mail': AYSE.email });
   await button(page, 'Sign up').click();
-  await shown(page, 'This e-mail already has an account. Sign in instead.');
+  await expect(shown(page, 'This e-mail already has an account. Sign in instead.')).toBeVisible();
   await expect(field(page, 'Full name')).toHaveValue('Ali Demir');
   await expectAccessible(page);
 
   await fill(page, { 'E-mail': ' ALİ@example.com' });
   await button(page, 'Sign up').click();
-  await shown(page, 'ali@example.com');
+  await expect(shown(page, 'ali@example.com')).toBeVisible();
   await page.reload();
-  await shown(page, 'Ali Demir');
+  await expect(shown(page, 'Ali Demir')).toBeVisible();
 
   await button(page, 'Delete account').click();
   await fill(page, { Password: 'yanlis' });
   await button(page, 'Delete my account').click();
-  await shown(page, 'The password is wrong.');
+  await expect(shown(page, 'The password is wrong.')).toBeVisible();
   await fill(page, { Password: AYSE.password });
   await button(page, 'Delete my account').click();
   await expect(button(page, 'Sign up')).toBeVisible();
@@ -56,12 +43,13 @@ test('signing up names bad input on its field, keeps the rest, and lasts until t
 });
 
 test('an address is added as people type it, changed and removed', async ({ page, server }) => {
-  const member = await openAccountAsMember(page, server);
+  const member = await addMember(server);
+  await openAs(page, member, '/account');
   await button(page, /^Addresses/).click();
   await button(page, 'Add address').click();
   await fill(page, { Phone: '532', District: 'Haliliye', 'Street address': 'Çarşı Sk. 4' });
   await button(page, 'Save').click();
-  await shown(page, 'Enter a phone number, such as 0532 123 45 67');
+  await expect(shown(page, 'Enter a phone number, such as 0532 123 45 67')).toBeVisible();
   await button(page, 'Close').click();
   await button(page, 'Keep editing').click();
 
@@ -70,17 +58,17 @@ test('an address is added as people type it, changed and removed', async ({ page
   await fill(page, { 'Find a province': 'sanli' });
   await page.getByRole('radio', { name: 'Şanlıurfa' }).click();
   await button(page, 'Save').click();
-  await shown(page, 'Haliliye, Şanlıurfa');
+  await expect(shown(page, 'Haliliye, Şanlıurfa')).toBeVisible();
 
   await button(page, 'Edit').click();
   await fill(page, { District: 'Siverek' });
   await button(page, 'Save').click();
-  await shown(page, 'Siverek, Şanlıurfa');
+  await expect(shown(page, 'Siverek, Şanlıurfa')).toBeVisible();
   expect((await member.get('/addresses')).body).toMatchObject([{ phone: '+905321234567', street: 'Çarşı Sk. 4' }]);
 
   await button(page, 'Remove').click();
   await button(page.getByRole('dialog'), 'Remove').click();
-  await shown(page, 'No addresses yet');
+  await expect(shown(page, 'No addresses yet')).toBeVisible();
 });
 
 test("a guest's heart is kept after signing in, and favourites open without signal", async ({ page, server }) => {
@@ -96,12 +84,12 @@ test("a guest's heart is kept after signing in, and favourites open without sign
   await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
   await page.goto('/favourites');
   await button(page, 'Remove Çekiç').click();
-  await shown(page, 'Needs connection');
+  await expect(shown(page, 'Needs connection')).toBeVisible();
   await expect(tile(page, 'Çekiç')).toBeVisible();
 
   await page.unrouteAll();
   await button(page, 'Remove Çekiç').click();
-  await shown(page, 'No favourites yet');
+  await expect(shown(page, 'No favourites yet')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(tile(page, 'Çekiç')).toBeVisible();
 });
@@ -113,7 +101,7 @@ test("the operator's codes reset a password and make a seller", async ({ page, s
   await page.goto('/account');
   await button(page, 'Sign in').click();
   await signIn(page);
-  await shown(page, 'The e-mail or the password is wrong.');
+  await expect(shown(page, 'The e-mail or the password is wrong.')).toBeVisible();
   await button(page, 'Forgot your password?').click();
   await fill(page, { 'Reset code': await codeFrom('user', 'reset-code', AYSE.email), 'New password': AYSE.password });
   await button(page, 'Reset password').click();
@@ -129,8 +117,8 @@ test('the chosen language outlasts a restart', async ({ page }) => {
   await page.goto('/account');
   await button(page, /^Language/).click();
   await page.getByRole('radio', { name: 'Türkçe' }).click();
-  await shown(page, 'Hoş geldiniz');
+  await expect(shown(page, 'Hoş geldiniz')).toBeVisible();
   await page.reload();
   await button(page, /^Verileriniz/).click();
-  await shown(page, 'Finansal bilgiler');
+  await expect(shown(page, 'Finansal bilgiler')).toBeVisible();
 });

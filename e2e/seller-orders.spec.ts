@@ -2,9 +2,9 @@ import { paidOrder, placeOrder, reread, shippedOrder, stockOf } from '../server/
 import { addMember } from '../server/test/support/seed';
 import { button, expectAccessible } from './support/browsing';
 import { expect, test } from './support/marketplace';
-import { openAs, openStore } from './support/seller';
+import { field, openAs } from './support/screens';
+import { openStore } from './support/seller';
 
-const field = (page, name) => page.getByRole('textbox', { name });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const shipmentPath = (order) => `/seller/shipment/${order.shipments[0].id}`;
 

@@ -2,19 +2,14 @@ import sharp from 'sharp';
 import { addMember, addProduct, addStore } from '../server/test/support/seed';
 import { button, expectAccessible, searchBox, tile } from './support/browsing';
 import { expect, test } from './support/marketplace';
+import { field, openAs } from './support/screens';
 
 let store, seller;
-test.beforeEach(async ({ page, server }) => {
+test.beforeEach(async ({ server }) => {
   store = await addStore(server);
   seller = await addMember(server, { storeId: store.id });
-  const state = { token: seller.token, user: { ...(await seller.get('/me')).body, id: seller.id, storeId: store.id } };
-  await page.addInitScript(
-    (session) => localStorage.setItem('session', session),
-    JSON.stringify({ state, version: 1 }),
-  );
 });
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const ownProducts = async () => (await seller.get('/seller/products')).body.items;
 const sellDownTo = (server, stock) => server.db.updateTable('variants').set({ stock }).execute();
 
@@ -26,7 +21,7 @@ async function photo(background) {
 }
 
 test('a new product appears in search, and its option without stock cannot be added to the cart', async ({ page }) => {
-  await page.goto('/seller/products');
+  await openAs(page, seller, '/seller/products');
   await button(page, 'Add your first product').click();
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'From library').click();
@@ -72,7 +67,7 @@ test('a new product appears in search, and its option without stock cannot be ad
 test('a quick edit of a stock that has changed is refused until the seller has seen it', async ({ page, server }) => {
   await addProduct(server, store, { title: 'Çelik Termos', stock: 10 });
   await addProduct(server, store, { title: 'Çay Bardağı', stock: 3 });
-  await page.goto('/seller/products');
+  await openAs(page, seller, '/seller/products');
   await expect(page.getByRole('link', { name: /Çay Bardağı/ })).toBeVisible();
   await searchBox(page).fill('celik');
   await expect(page.getByRole('link', { name: /Çay Bardağı/ })).toBeHidden();
@@ -91,7 +86,7 @@ test('a quick edit of a stock that has changed is refused until the seller has s
 
 test('saving the form does not restore stock that was sold while it was open', async ({ page, server }) => {
   await addProduct(server, store, { title: 'Çelik Termos', price: 1250, stock: 10 });
-  await page.goto('/seller/products');
+  await openAs(page, seller, '/seller/products');
   await page.getByRole('link', { name: /Çelik Termos/ }).click();
   await field(page, 'Title').fill('Çelik Termos 1 L');
   await sellDownTo(server, 7);

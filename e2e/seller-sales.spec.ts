@@ -2,7 +2,8 @@ import { DAY } from '@toptan/contract/calendar';
 import { deliveredOrder, paidOrder, placeOrder } from '../server/test/support/orders';
 import { button, expectAccessible } from './support/browsing';
 import { expect, test } from './support/marketplace';
-import { openAs, openStore } from './support/seller';
+import { openAs } from './support/screens';
+import { openStore } from './support/seller';
 
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
 const daysAgo = (server, days) => ({ ...server, market: { ...server.market, now: () => Date.now() - days * DAY } });

@@ -3,6 +3,7 @@ import { paidOrder, placeOrder, stockOf, TRACKING } from '../server/test/support
 import { addProduct, addStore } from '../server/test/support/seed';
 import { button, expectAccessible } from './support/browsing';
 import { expect, test } from './support/marketplace';
+import { field, openAs, shown } from './support/screens';
 
 const contact = { name: 'Ayşe Kaya', email: 'ayse@example.com' };
 
@@ -14,12 +15,11 @@ test.beforeEach(async ({ server }) => {
   ).variants;
 });
 
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 const shipment = (page, store) => page.getByTestId('shipment').filter({ hasText: store });
 
 async function lookUp(page, code, email = contact.email) {
-  await page.getByRole('textbox', { name: 'Order number or tracking code' }).fill(code);
-  await page.getByRole('textbox', { name: 'E-mail used for the order' }).fill(email);
+  await field(page, 'Order number or tracking code').fill(code);
+  await field(page, 'E-mail used for the order').fill(email);
   await button(page, 'Find order').click();
 }
 
@@ -27,13 +27,6 @@ async function track(page, order) {
   await page.goto('/orders');
   await lookUp(page, order.number);
   await expect(shown(page, 'Delivery address'.toUpperCase())).toBeVisible();
-}
-
-async function signUp(page, server) {
-  const { body } = await server.post('/auth/signup', { ...contact, password: 'uzun bir parola 42' });
-  const state = { token: body.token, user: { ...body.user, id: Number(body.user.id) } };
-  await page.evaluate((session) => localStorage.setItem('session', session), JSON.stringify({ state, version: 1 }));
-  await page.reload();
 }
 
 test('a guest finds an order by its code and e-mail, and the phone keeps it', async ({ page, server }) => {
@@ -126,17 +119,17 @@ test("sign-up unlocks this phone's order unasked, and another only by its number
   const here = await paidOrder(server, [[glasses]], { contact });
   const elsewhere = await paidOrder(server, [[hammer]], { contact });
   await track(page, here);
-  await signUp(page, server);
-  await page.goto('/orders');
+  const { body: member } = await server.post('/auth/signup', { ...contact, password: 'uzun bir parola 42' });
+  await openAs(page, member, '/orders');
   await expect(button(page, /Locked order/)).toHaveCount(1);
   await expect(button(page, new RegExp(here.number))).toHaveCount(1);
   await expect(page.locator('body')).not.toContainText(new RegExp(`${elsewhere.number}|Demir|780`));
 
   await button(page, /Locked order/).click();
-  await page.getByRole('textbox', { name: 'Order number' }).fill(here.number);
+  await field(page, 'Order number').fill(here.number);
   await button(page, 'Unlock').click();
   await expect(shown(page, "This isn't the number of this order")).toBeVisible();
-  await page.getByRole('textbox', { name: 'Order number' }).fill(elsewhere.number);
+  await field(page, 'Order number').fill(elsewhere.number);
   await button(page, 'Unlock').click();
   await expect(shipment(page, 'Demir')).toContainText('Çekiç');
   await button(page, 'Back').click();

@@ -1,6 +1,7 @@
 import { addProduct, addStore } from '../../server/test/support/seed';
 import { button } from './browsing';
 import { expect } from './marketplace';
+import { fill } from './screens';
 
 /** Both stores ship for ₺49.90, and free from ₺500. */
 export async function stockTwoStores(server) {
@@ -22,20 +23,18 @@ export async function fillCart(page, ...products) {
   await button(page, 'In cart: 1').click();
 }
 
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 export const baskets = (page) => page.getByTestId('store-basket').filter({ visible: true });
 
 export async function reachReview(page, method) {
   await button(page, 'Checkout').click();
-  const fields = {
+  await fill(page, {
     'Full name': 'Ayşe Kaya',
     'E-mail': 'ayse@example.com',
     Recipient: 'Ayşe Kaya',
     Phone: '0 (532) 123-45-67',
     District: 'Bağcılar',
     'Street address': 'Gül Sokak 5',
-  };
-  for (const [name, text] of Object.entries(fields)) await page.getByRole('textbox', { name }).fill(text);
+  });
   await button(page, 'Province').click();
   await page.getByRole('radio', { name: 'Adana' }).click();
   await button(page, 'Continue').click();
