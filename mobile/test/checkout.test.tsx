@@ -1,104 +1,167 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { useCart } from '@/stores/cart';
-import { useCheckout } from '@/stores/checkout';
-import { endSession } from '@/stores/session';
+import { addMember, currentAddress, signInAs, withMarketplace } from './support/app';
 import {
-  addMember,
-  addProduct,
-  addStore,
-  currentAddress,
-  openApp,
-  setAirplaneMode,
-  signInAs,
-  withMarketplace,
-} from './support/app';
+  ADDRESS,
+  cartOf,
+  confirmationShown,
+  go,
+  heading,
+  ordersFor,
+  press,
+  reachReview,
+  signInAgain,
+  startCart,
+  type,
+} from './support/buying';
+import { device } from './support/device';
+import { withRelay } from './support/relay';
 
-const bankSettings = {};
-let bank;
-beforeAll(async () => {
-  bank = await globalThis.serverHelpers.startPracticeBank({ host: '127.0.0.1' });
-  Object.assign(bankSettings, bank.environment);
-});
-afterAll(() => bank.stop());
-const server = withMarketplace(bankSettings);
+const { addVoucher } = globalThis.serverHelpers.orders;
+const server = withMarketplace();
+const { spoil } = withRelay(server);
 
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const quantitiesOf = async (member) => (await member.get('/cart')).body.lines.map(({ qty }) => qty);
+async function signedInMember() {
+  const member = await addMember(server);
+  await signInAs(member);
+  return member;
+}
 
-async function startCart() {
-  const product = await addProduct(server, await addStore(server), { title: 'Matkap' });
-  openApp(`/product/${product.id}`);
-  await press('Add to cart');
-  await press('In cart: 1');
+async function placeUnanswered(fault = undefined) {
+  const product = await startCart(server);
+  await reachReview(/^Bank transfer/);
+  spoil('POST /api/orders', fault);
+  await press('Place order');
+  await heading('Order not confirmed');
   return product;
 }
 
-async function openCardPage() {
-  await startCart();
-  const address = {
-    recipient: 'Ayşe Kaya',
-    phone: '+905321234567',
-    province: 'Adana',
-    district: 'Seyhan',
-    street: 'Gül Sokak 5',
-  };
-  useCheckout.setState({ delivery: { contact: { name: 'Ayşe Kaya', email: 'ayse@example.com' }, address } });
-  await press('Checkout');
-  await press('Continue');
-  await userEvent.press(await screen.findByRole('radio', { name: /^Card/ }));
-  await press('Continue');
+test.each([true, false])(
+  'a 401 on a retry keeps the attempt for its member (first try arrived: %s)',
+  async (reaches) => {
+    const member = await signedInMember();
+    const product = await placeUnanswered({ reaches });
+    await member.post('/auth/logout');
+    await press('Try again');
+    await screen.findByText(/Sign in on this phone to finish it/);
+    expect(currentAddress()).toBe('/account');
+    go('/cart');
+    await heading('Your cart is empty');
+    expect(screen.queryByRole('button', { name: 'Check' })).toBeNull();
+
+    const again = await signInAgain(server, member);
+    await press('Check');
+    await press('Try again');
+    await confirmationShown();
+    expect(await ordersFor(server, product)).toMatchObject([{ userId: member.id }]);
+    await waitFor(async () => expect(await cartOf(again)).toEqual([]));
+  },
+);
+
+test("a guest's unanswered order is the same order after they sign in, and leaves the merged cart", async () => {
+  const product = await placeUnanswered();
+  const member = await act(signedInMember);
+  await waitFor(async () => expect(await cartOf(member)).toEqual([1]));
+  await press('Try again');
+  await confirmationShown();
+  await screen.findByText('IBAN');
+  expect(await ordersFor(server, product)).toMatchObject([{ userId: null }]);
+  await waitFor(async () => expect(await cartOf(member)).toEqual([]));
+});
+
+test("an order is not sent, as a guest's or at all, once the session is revoked", async () => {
+  const member = await signedInMember();
+  const product = await startCart(server);
+  await reachReview(/^Bank transfer/);
+  await member.post('/auth/logout');
   await press('Place order');
-  return screen.findByTestId('card-page');
-}
-
-/** Submits a page's form as the WebView would, and gives the reply without following a redirect. */
-async function submit(reply, target = undefined) {
-  const html = await reply.text();
-  const hidden = [...html.matchAll(/<input[^>]* name="([^"]*)"[^>]* value="([^"]*)"/g)].map(([, name, value]) => [
-    name,
-    value,
-  ]);
-  const body = new URLSearchParams(hidden).toString();
-  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
-  const action = new URL(target ?? html.match(/action="([^"]*)"/)[1], reply.url).href;
-  return globalThis.serverHelpers.fetch(action, { method: 'POST', body, headers, redirect: 'manual' });
-}
-
-test("a guest's cart merges by the larger quantity, offline edits follow, and signing out clears it", async () => {
-  const product = await startCart();
-  const member = await addMember(server);
-  await member.send('PATCH', '/cart', { lines: [{ variantId: String(product.variants[0].id), qty: 3 }] });
-  await signInAs(member);
-  await screen.findByDisplayValue('3');
-
-  setAirplaneMode(server, true);
-  await press('One fewer Matkap');
-  await screen.findByDisplayValue('2');
-  expect(await quantitiesOf(member)).toEqual([3]);
-  setAirplaneMode(server, false);
-  await waitFor(async () => expect(await quantitiesOf(member)).toEqual([2]));
-
-  await endSession();
-  expect(await screen.findByRole('heading', { name: 'Your cart is empty' })).toBeOnTheScreen();
-  expect(await quantitiesOf(member)).toEqual([2]);
+  await waitFor(() => expect(currentAddress()).toBe('/account'));
+  expect(await ordersFor(server, product)).toEqual([]);
+  await waitFor(() => expect([...device.storage.values()].join()).not.toContain(ADDRESS.street));
 });
 
-test('an approval in the WebView leads to the confirmation and empties the cart', async () => {
-  const page = await openCardPage();
-  const bankPage = await submit(await globalThis.serverHelpers.fetch(page.props.source.uri));
-  const end = await submit(await submit(bankPage, '/choices/approve'));
-  fireEvent(page, 'navigationStateChange', { url: new URL(end.headers.get('location'), server.origin).href });
-  await waitFor(() => expect(currentAddress()).toMatch(/^\/order\/\d+\?placed=1/));
-  expect(useCart.getState().lines).toEqual([]);
+test('a voucher that ran out since it was applied comes off, with its reason and the true total', async () => {
+  await addVoucher(server, { code: 'SONUNCU', value: 30 });
+  const product = await startCart(server);
+  await type('Coupon or gift voucher', 'sonuncu');
+  await press('Apply');
+  await screen.findByText('−₺30');
+  await reachReview(/^Bank transfer/);
+  await server.cli('voucher', 'disable', 'SONUNCU');
+  await press('Place order');
+  await screen.findByText('This code has expired.');
+  expect(useCart.getState().voucher).toBeNull();
+  await press('Place order');
+  await confirmationShown();
+  expect(await ordersFor(server, product)).toMatchObject([{ total: 14_990 }]);
 });
 
-test('closing the WebView says "no charge" only once the server has confirmed it', async () => {
-  await openCardPage();
-  setAirplaneMode(server, true);
-  await press('Close');
-  await screen.findByRole('heading', { name: 'Checking payment' });
-  expect(screen.queryByText(/no charge made/)).toBeNull();
-  setAirplaneMode(server, false);
-  expect(await screen.findByText('Payment not completed, no charge made')).toBeOnTheScreen();
-  expect(useCart.getState().lines).toHaveLength(1);
+describe("a member's address", () => {
+  async function finish() {
+    await press('Continue');
+    await screen.findByRole('radio', { name: /^Bank transfer/ });
+    await press('Continue');
+    await press('Place order');
+    await confirmationShown();
+  }
+  async function typeAddress(phone) {
+    await type('Phone', phone);
+    await press('Province');
+    await type('Find a province', 'adana');
+    await press('Adana', 'radio');
+    await type('District', 'Seyhan');
+    await type('Street address', 'Lale Sokak 9');
+  }
+  const streetsOf = async (member) => (await member.get('/addresses')).body.map(({ street }) => street);
+
+  test('is the newest saved one until another is chosen', async () => {
+    const member = await signedInMember();
+    await member.post('/addresses', { ...ADDRESS, recipient: 'Depo', street: 'Sanayi Sitesi 3' });
+    await member.post('/addresses', { ...ADDRESS, recipient: 'Dükkân' });
+    const product = await startCart(server);
+    await press('Checkout');
+    expect(await screen.findByRole('radio', { name: /^Dükkân/ })).toBeChecked();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(member.email);
+    await press(/^Depo/, 'radio');
+    await finish();
+    const [order] = await ordersFor(server, product);
+    expect(JSON.parse(order.address)).toEqual({ ...ADDRESS, recipient: 'Depo', street: 'Sanayi Sitesi 3' });
+    expect(await streetsOf(member)).toHaveLength(2);
+  });
+
+  test('joins the address book with the order when it is typed', async () => {
+    const member = await signedInMember();
+    await member.post('/addresses', ADDRESS);
+    await startCart(server);
+    await press('Checkout');
+    await press('Another address', 'radio');
+    await typeAddress('0533 000 00 01');
+    await finish();
+    await waitFor(async () => expect(await streetsOf(member)).toEqual(['Lale Sokak 9', ADDRESS.street]));
+  });
+
+  test('stays out of the book when the member says so', async () => {
+    const member = await signedInMember();
+    await startCart(server);
+    await press('Checkout');
+    await typeAddress('0533 000 00 02');
+    await press('Save to my addresses', 'checkbox');
+    await finish();
+    await screen.findByText('IBAN');
+    expect(await streetsOf(member)).toEqual([]);
+  });
+});
+
+test('Back goes through the steps before it leaves Checkout', async () => {
+  const back = async () =>
+    Platform.OS === 'android' ? act(() => void DeviceEventEmitter.emit('hardwareBackPress')) : press('Back');
+  await startCart(server);
+  await reachReview(/^Bank transfer/);
+  await back();
+  await heading('Payment');
+  await back();
+  await screen.findByDisplayValue(ADDRESS.street);
+  await back();
+  await waitFor(() => expect(currentAddress()).toBe('/cart'));
 });

@@ -10,6 +10,7 @@ async function loadHelpers() {
     ...(await import('../../../e2e/support/marketplace.ts')),
     seed: await import('../../../server/test/support/seed.ts'),
     ...(await import('../../../server/src/payments/practice-bank/start.ts')),
+    ...(await import('../../../server/src/accounts/sessions.ts')),
     fetch,
     orders: await import('../../../server/test/support/orders.ts'),
   };
