@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
+import { POSTGRES_URL } from '../support/database';
 import { addStore } from '../support/seed';
 import { startServer } from '../support/server';
 
@@ -35,6 +36,62 @@ it('reads committed data while a transaction is open, and forgets one that fails
 
   await expect(failing).rejects.toThrow('Changed my mind');
   expect(await names()).toEqual([{ name: 'Before' }]);
+});
+
+/** Opens a store in a transaction of its own, and then does `more` in it. */
+const openStore = ({ db, market }, name, more = () => undefined) =>
+  db.transaction().execute(async (trx) => {
+    await addStore({ market: { ...market, db: trx } }, { name });
+    await more(trx);
+  });
+const storeNames = async ({ db }) =>
+  (await db.selectFrom('stores').select('name').orderBy('name').execute()).map((store) => store.name);
+
+it('keeps or forgets each of several transactions that arrive together, before it returns', async () => {
+  const server = await startServer({ onDisk: true });
+  const other = await startServer({ onDisk: true, settings: server.environment });
+  const fail = () => Promise.reject(new Error('Changed my mind'));
+
+  const seen = await Promise.all(
+    [['A', fail], ['B'], ['C', fail], ['D']].map(async ([name, more]) => {
+      await openStore(server, name, more).catch(() => undefined);
+      return (await storeNames(other)).includes(name);
+    }),
+  );
+
+  expect(seen).toEqual([false, true, false, true]);
+  expect(await storeNames(other)).toEqual(['B', 'D']);
+});
+
+it.skipIf(POSTGRES_URL).each([
+  [
+    'their commit fails',
+    async (trx) => {
+      await sql`pragma defer_foreign_keys = on`.execute(trx);
+      await trx.insertInto('sellerInvitations').values({ codeDigest: 'x', storeId: 99, expiresAt: 0 }).execute();
+    },
+  ],
+  ['SQLite undoes them by itself', (trx) => sql`update or rollback stores set name = null`.execute(trx)],
+])('acknowledges none of the transactions that share a commit when %s', async (_, spoil) => {
+  const server = await startServer({ onDisk: true });
+
+  const outcomes = await Promise.allSettled([openStore(server, 'A'), openStore(server, 'B', spoil)]);
+  await openStore(server, 'C');
+
+  expect(outcomes.map((outcome) => outcome.status)).toEqual(['rejected', 'rejected']);
+  expect(await storeNames(server)).toEqual(['C']);
+});
+
+it('reads on after a newer server has added a column', async () => {
+  const server = await startServer({ onDisk: true });
+  const { id } = await addStore(server);
+  const read = () => server.db.selectFrom('stores').selectAll().where('id', '=', id).execute();
+  await read();
+  await sql`alter table stores add column motto text`.execute(server.db);
+
+  await read().catch(() => undefined);
+
+  expect(await read()).toMatchObject([{ id, motto: null }]);
 });
 
 it('refuses a database that a newer release wrote', async () => {
