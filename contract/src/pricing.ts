@@ -53,12 +53,13 @@ function groupByStore<Line extends PriceableLine>(lines: readonly Line[]): Baske
 }
 
 function priceGroup<Line extends PriceableLine>(basket: Basket<Line>, discount = 0, byStore = false): StoreGroup<Line> {
-  const { store, subtotal } = basket;
+  const { store, lines, subtotal } = basket;
   const storeDiscount = byStore ? discount : 0;
   const gap = store.freeShippingThreshold - (subtotal - storeDiscount);
   const shippingFee = gap > 0 ? store.shippingFee : 0;
   const toFreeShipping = shippingFee > 0 ? gap : 0;
-  return { ...basket, discount, storeDiscount, toFreeShipping, shippingFee, total: subtotal - discount + shippingFee };
+  const total = subtotal - discount + shippingFee;
+  return { store, lines, subtotal, discount, storeDiscount, toFreeShipping, shippingFee, total };
 }
 
 /** Prices the cart on the phone and the order on the server. Pass only the lines that can be bought. */

@@ -1,5 +1,6 @@
 import { MAX_LINES, type CartLine, type MemberCart } from '@toptan/contract/cart';
 import { sql, type RawBuilder } from 'kysely';
+import { productIsVisible } from '../catalogue/visibility';
 import type { Db } from '../db/connect';
 import { countOf } from '../db/paging';
 import { Refusal } from '../refusal';
@@ -16,18 +17,31 @@ export async function readMemberCart(db: Db, userId: number): Promise<MemberCart
     db,
     lines.map((line) => line.variantId),
   );
-  return { lines: lines.map((line) => ({ ...line, offer: offers.get(line.variantId) ?? null })) };
+  return { lines: lines.map((line) => ({ offer: offers.get(line.variantId) ?? null, ...line })) };
 }
 
+/** A variant that is off sale gets its line too, to be bought when it returns. One that never existed gets none. */
 async function putLines(trx: Db, userId: number, lines: CartLine[], qtyOnClash: RawBuilder<number>): Promise<void> {
   if (lines.length === 0) return;
-  const ids = lines.map((line) => line.variantId);
-  // A variant that is off sale keeps its line, to be bought when it returns. One that never existed gets none.
-  const existing = await trx.selectFrom('variants').select('id').where('id', 'in', ids).execute();
-  const offers = await readOffers(trx, ids);
-  const rows = lines
-    .filter((line) => existing.some(({ id }) => id === line.variantId))
-    .map((line) => ({ ...line, userId, title: offers.get(line.variantId)?.title ?? '' }));
+  const known = await trx
+    .selectFrom('variants')
+    .innerJoin('products', 'products.id', 'variants.productId')
+    .innerJoin('stores', 'stores.id', 'products.storeId')
+    .select([
+      'variants.id',
+      sql<string>`case when archived = 0 and ${productIsVisible} then title else '' end`.as('title'),
+    ])
+    .where(
+      'variants.id',
+      'in',
+      lines.map((line) => line.variantId),
+    )
+    .execute();
+  const titles = new Map(known.map(({ id, title }) => [id, title]));
+  const rows = lines.flatMap(({ variantId, qty }) => {
+    const title = titles.get(variantId);
+    return title === undefined ? [] : [{ userId, variantId, qty, title }];
+  });
   if (rows.length === 0) return;
   await trx
     .insertInto('cartLines')

@@ -21,7 +21,7 @@ export async function readOffers(db: Db, variantIds: number[]): Promise<Map<numb
   return new Map(
     rows.map(({ photos, storeId, name, freeShippingThreshold, shippingFee, ...variant }) => [
       variant.variantId,
-      { ...variant, photo: firstThumbnailOf(photos), store: { id: storeId, name, freeShippingThreshold, shippingFee } },
+      { photo: firstThumbnailOf(photos), store: { id: storeId, name, freeShippingThreshold, shippingFee }, ...variant },
     ]),
   );
 }
@@ -34,7 +34,7 @@ export async function offerLines(db: Db, lines: CartLine[]): Promise<{ offered: 
   return {
     offered: [...quantities].flatMap(([variantId, qty]) => {
       const offer = offers.get(variantId);
-      return offer ? [{ ...offer, qty }] : [];
+      return offer ? [{ qty, ...offer }] : [];
     }),
     gone: [...quantities.keys()].filter((variantId) => !offers.has(variantId)),
   };

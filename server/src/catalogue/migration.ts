@@ -21,6 +21,7 @@ export const createCatalogueTables: Migration = async (db, engine) => {
     .addColumn('title', 'text', (c) => c.notNull())
     .addColumn('titleKey', 'text', (c) => c.notNull())
     .addColumn('brand', 'text', (c) => c.notNull().defaultTo(''))
+    .addColumn('brandKey', 'text', (c) => c.notNull().defaultTo(''))
     .addColumn('description', 'text', (c) => c.notNull().defaultTo(''))
     .addColumn('photos', 'text', (c) => c.notNull().defaultTo('[]'))
     .addColumn('dispatchDays', 'integer', (c) => c.notNull())

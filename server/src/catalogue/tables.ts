@@ -29,6 +29,8 @@ export interface ProductsTable {
   titleKey: string;
   /** Empty when there is none. */
   brand: Generated<string>;
+  /** `nameKey(brand)`. */
+  brandKey: Generated<string>;
   description: Generated<string>;
   /** A JSON array of names in the photo storage. */
   photos: Generated<string>;

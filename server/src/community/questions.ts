@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { firstThumbnailOf } from '../catalogue/first-thumbnail';
 import { visibleProduct } from '../catalogue/visible-product';
 import type { Db } from '../db/connect';
-import { countOf, readPage, type Page } from '../db/paging';
+import { countOf, inOrderOf, readIdPage, readPage, type Page } from '../db/paging';
 import type { Marketplace } from '../marketplace';
 import { found } from '../refusal';
 
@@ -41,23 +41,25 @@ export async function answeredQuestions(db: Db, productId: number, page?: number
   return readPage(answered.orderBy('id', 'desc'), page);
 }
 
+async function withProducts(db: Db, ids: number[]): Promise<SellerQuestion[]> {
+  if (ids.length === 0) return [];
+  const rows = await shownQuestions(db)
+    .innerJoin('products', 'products.id', 'questions.productId')
+    .select(['title as productTitle', 'categoryId', 'photos'])
+    .where('questions.id', 'in', ids)
+    .execute();
+  return inOrderOf(ids, rows).map((row) => ({ photo: firstThumbnailOf(row.photos), ...row }));
+}
+
 export async function questionsToStore(
   db: Db,
   storeId: number,
   page?: number,
 ): Promise<Page<SellerQuestion> & { unanswered: number }> {
   const own = shownQuestions(db).where('questions.storeId', '=', storeId);
-  const titled = own
-    .innerJoin('products', 'products.id', 'questions.productId')
-    .select(['title as productTitle', 'categoryId', 'photos'])
-    .orderBy(isUnanswered, 'desc')
-    .orderBy('questions.id', 'desc');
-  const questions = await readPage(titled, page, await countOf(own));
-  return {
-    ...questions,
-    items: questions.items.map(({ photos, ...question }) => ({ ...question, photo: firstThumbnailOf(photos) })),
-    unanswered: await countOf(own.where(isUnanswered, '=', sql.lit(true))),
-  };
+  const [total, unanswered] = await Promise.all([countOf(own), countOf(own.where(isUnanswered, '=', sql.lit(true)))]);
+  const ids = await readIdPage(own.orderBy(isUnanswered, 'desc').orderBy('id', 'desc'), page, total);
+  return { ...ids, unanswered, items: await withProducts(db, ids.items) };
 }
 
 export async function answerQuestion(

@@ -29,14 +29,34 @@ export async function readPage<Tables, From extends keyof Tables, Row>(
     .limit(PAGE_SIZE)
     .offset((page - 1) * PAGE_SIZE)
     .execute();
-  const isAll = page === 1 && items.length < PAGE_SIZE;
+  const isLast = items.length < PAGE_SIZE && (page === 1 || items.length > 0);
   return {
     items: items as Row[],
-    total: total ?? (isAll ? items.length : await countOf(query)),
+    total: total ?? (isLast ? (page - 1) * PAGE_SIZE + items.length : await countOf(query)),
     page,
     pageSize: PAGE_SIZE,
   };
 }
+
+/** For long lists: ids come from an index alone, so the pages before cost little. Read their rows afterwards. */
+export async function readIdPage<Tables, From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  page?: number,
+  total?: number,
+): Promise<Page<number>> {
+  const rows = await readPage(
+    query
+      .clearSelect()
+      .select(sql`id`.as('id'))
+      .$castTo<{ id: number }>(),
+    page,
+    total,
+  );
+  return { ...rows, items: rows.items.map(({ id }) => id) };
+}
+
+export const inOrderOf = <Row extends { id: number }>(ids: number[], rows: Row[]): Row[] =>
+  ids.flatMap((id) => rows.find((row) => row.id === id) ?? []);
 
 export const pageOfList = <Item>(all: Item[], page = 1): Page<Item> => ({
   items: all.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE),

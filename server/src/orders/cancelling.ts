@@ -3,20 +3,27 @@ import { sumOf } from '@toptan/contract/shares';
 import { adjustVoucher } from '../cart/vouchers';
 import type { Db } from '../db/connect';
 import type { Marketplace } from '../marketplace';
-import { receivedFor, recordRefund } from '../payments/ledger';
+import { receivedFor, recordRefunds } from '../payments/ledger';
 import { Refusal } from '../refusal';
 import { endHold } from './holds';
 import { withLockedOrder } from './locking';
-import { moveShipments, type ShipmentChoice } from './moves';
+import { moveShipments, type MovedShipment, type ShipmentChoice } from './moves';
 import { readShipment, wrongState } from './shipments';
 import { returnStock } from './stock';
 import type { OrderRow, ShipmentRow } from './tables';
 
-const shipmentsOf = (trx: Db, order: OrderRow): Promise<ShipmentRow[]> =>
-  trx.selectFrom('shipments').selectAll().where('orderId', '=', order.id).execute();
+type Standing = Pick<ShipmentRow, 'status' | 'refundedAt'>;
+
+const shipmentsOf = (trx: Db, order: OrderRow): Promise<Standing[]> =>
+  trx.selectFrom('shipments').select(['status', 'refundedAt']).where('orderId', '=', order.id).execute();
 
 /** A gift gets back the shares of the shipments just `undone`; a coupon its use, once all are cancelled. */
-async function restoreVoucher(trx: Db, order: OrderRow, undone: ShipmentRow[], all: ShipmentRow[]): Promise<void> {
+async function restoreVoucher(
+  trx: Db,
+  order: OrderRow,
+  undone: MovedShipment[],
+  all: Pick<Standing, 'status'>[],
+): Promise<void> {
   if (order.voucherId === null) return;
   const uses = all.every((shipment) => shipment.status === 'cancelled') ? 1 : 0;
   await adjustVoucher(trx, order.voucherId, { uses, balance: sumOf(undone, (shipment) => shipment.discount) });
@@ -33,7 +40,7 @@ export async function releaseOrder(
   if (order.paymentState !== 'pending') return;
   await endHold(trx, order.id, 'failed');
   const released = await moveShipments(trx, 'release', { orderId: order.id }, now, { cancelCause });
-  await recordRefund(trx, { orderId: order.id, amount: await receivedFor(trx, order.id), reason, createdAt: now });
+  await recordRefunds(trx, { orderId: order.id, amount: await receivedFor(trx, order.id), reason, createdAt: now });
   await restoreVoucher(trx, order, released, released);
   await returnStock(
     trx,
@@ -45,13 +52,14 @@ export async function releaseOrder(
 async function giveBack(
   trx: Db,
   order: OrderRow,
-  undone: ShipmentRow[],
+  undone: MovedShipment[],
   reason: RefundReason,
   now: number,
 ): Promise<void> {
-  for (const { id, total } of undone) {
-    await recordRefund(trx, { orderId: order.id, shipmentId: id, amount: total, reason, createdAt: now });
-  }
+  await recordRefunds(
+    trx,
+    ...undone.map(({ id, total }) => ({ orderId: order.id, shipmentId: id, amount: total, reason, createdAt: now })),
+  );
   const all = await shipmentsOf(trx, order);
   if (all.every((shipment) => shipment.status === 'cancelled' || shipment.refundedAt !== null)) {
     await trx.updateTable('orders').set({ paymentState: 'refunded' }).where('id', '=', order.id).execute();

@@ -42,15 +42,12 @@ export async function insertShipments(
     .values(groups.map((group) => shipmentFor(order, group, commissionRate)))
     .returningAll()
     .execute();
+  const rowOfStore = new Map(rows.map((row) => [row.storeId, row]));
   const shipments = groups.map(({ store, lines }) => ({
-    ...found(
-      rows.find((row) => row.storeId === store.id),
-      'shipment',
-    ),
     storeName: store.name,
     lines,
+    ...found(rowOfStore.get(store.id), 'shipment'),
   }));
-
   const lineRows = shipments.flatMap(({ id: shipmentId, lines }) =>
     lines.map(({ variantId, productId, title, optionLabel, price: unitPrice, qty }) => {
       return { shipmentId, variantId, productId, title, optionLabel, unitPrice, qty, stockTaken: qty };
@@ -62,7 +59,7 @@ export async function insertShipments(
   return shipments.map((shipment) => ({
     ...shipment,
     lines: shipment.lines.map((line) => {
-      return { ...line, id: found(lineIds.get(line.variantId), 'line'), unitPrice: line.price, reviewed: false };
+      return { id: found(lineIds.get(line.variantId), 'line'), unitPrice: line.price, reviewed: false, ...line };
     }),
   }));
 }

@@ -73,7 +73,7 @@ const createShipments: Migration = async (db, engine) => {
     shipmentsUnderWay: '("shippedAt") where "shippedAt" is not null and "deliveredAt" is null',
     shipmentsHeld: '(id) where held = 1',
     shipmentsByStoreStatus: '("storeId", status, "openedAt", id)',
-    shipmentsByStoreShipped: '("storeId", "shippedAt") where "shippedAt" is not null',
+    shipmentsByStoreShipped: '("storeId", "shippedAt", id) where "shippedAt" is not null',
     shipmentsByStorePaid: '("storeId", "paidAt") where "paidAt" is not null',
     shipmentsToPayOut: '("storeId") where "deliveredAt" is not null and "payoutId" is null',
     shipmentsByPayout: '("payoutId") where "payoutId" is not null',

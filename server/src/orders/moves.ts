@@ -12,6 +12,8 @@ const MOVES = {
   deliver: { from: 'shipped', to: 'delivered', stamp: 'deliveredAt' },
 } as const satisfies Record<string, { from: ShipmentStatus; to: ShipmentStatus; stamp: keyof ShipmentRow }>;
 
+export type MovedShipment = Pick<ShipmentRow, 'id' | 'status' | 'discount' | 'total'>;
+
 export type ShipmentChoice = { orderId: number } | { ids: number[] };
 
 /** Moves those of the chosen shipments that may move, and returns them. Of two racing moves, one finds none. */
@@ -21,14 +23,14 @@ export function moveShipments(
   chosen: ShipmentChoice,
   now: number,
   columns: Updateable<ShipmentsTable> = {},
-): Promise<ShipmentRow[]> {
+): Promise<MovedShipment[]> {
   const { from, to, stamp } = MOVES[move];
   return db
     .updateTable('shipments')
     .set({ ...columns, status: to, [stamp]: now, updatedAt: now })
     .where((eb) => ('ids' in chosen ? eb('id', 'in', chosen.ids) : eb('orderId', '=', chosen.orderId)))
     .where('status', '=', from)
-    .returningAll()
+    .returning(['id', 'status', 'discount', 'total'])
     .execute();
 }
 

@@ -36,15 +36,15 @@ export function presentOrder(
     amountDue: order.total - received,
   };
   return {
+    status: overallStatus(shipments),
     ...order,
     ...(awaitsTransfer(order) ? transfer : NO_TRANSFER),
-    status: overallStatus(shipments),
     contact: { name: order.contactName, email: order.email },
     address: addressOf(order.address),
     voucherCode,
     subtotal: sumOf(shipments, (shipment) => shipment.subtotal),
     shippingFee: sumOf(shipments, (shipment) => shipment.shippingFee),
-    shipments: shipments.map((shipment) => ({ ...shipment, timeline: timelineOf(shipment, order.createdAt) })),
+    shipments: shipments.map((shipment) => ({ timeline: timelineOf(shipment, order.createdAt), ...shipment })),
     refunds,
   };
 }

@@ -19,27 +19,26 @@ const shipmentsWithStore = (db: Db, orderIds: number[]): Promise<(ShipmentRow & 
     .orderBy('shipments.id')
     .execute();
 
-async function readShipments(db: Db, orderId: number): Promise<OrderParts['shipments']> {
-  const shipments = await shipmentsWithStore(db, [orderId]);
-  const rows = await db
-    .selectFrom('orderLines')
+const readLines = (db: Db, orderId: number) =>
+  db
+    .selectFrom('shipments')
+    .innerJoin('orderLines', 'orderLines.shipmentId', 'shipments.id')
     .innerJoin('products', 'products.id', 'orderLines.productId')
-    .selectAll('orderLines')
-    .select(['categoryId', 'photos'])
-    .where(
-      'shipmentId',
-      'in',
-      shipments.map((shipment) => shipment.id),
-    )
+    .select(['orderLines.id', 'shipmentId', 'variantId', 'productId', 'orderLines.title', 'optionLabel'])
+    .select(['unitPrice', 'qty', 'reviewed', 'categoryId', 'photos'])
+    .where('orderId', '=', orderId)
     .orderBy('orderLines.id')
     .execute();
-  const lines = rows.map((row) => ({ ...row, photo: firstThumbnailOf(row.photos), reviewed: row.reviewed === 1 }));
-  return shipments.map((shipment) => ({ ...shipment, lines: lines.filter((line) => line.shipmentId === shipment.id) }));
+
+async function readShipments(db: Db, orderId: number): Promise<OrderParts['shipments']> {
+  const [shipments, rows] = await Promise.all([shipmentsWithStore(db, [orderId]), readLines(db, orderId)]);
+  const lines = rows.map((row) => ({ photo: firstThumbnailOf(row.photos), ...row, reviewed: row.reviewed === 1 }));
+  return shipments.map((shipment) => ({ lines: lines.filter((line) => line.shipmentId === shipment.id), ...shipment }));
 }
 
 async function readRefunds(db: Db, orderId: number): Promise<Order['refunds']> {
   const rows = await db.selectFrom('refunds').selectAll().where('orderId', '=', orderId).orderBy('id').execute();
-  return rows.map((refund) => ({ ...refund, settled: refund.settledAt !== null }));
+  return rows.map((refund) => ({ settled: refund.settledAt !== null, ...refund }));
 }
 
 async function voucherCodeOf(db: Db, { voucherId }: OrderRow): Promise<string | null> {
@@ -76,7 +75,7 @@ export async function listMemberOrders(db: Db, userId: number, page?: number): P
     const shipments = all.filter((shipment) => shipment.orderId === order.id);
     const status = overallStatus(shipments);
     if (order.locked) return { id: order.id, locked: true, createdAt: order.createdAt, status };
-    return { ...order, locked: false, status, shipments };
+    return { status, shipments, ...order, locked: false };
   });
   return { ...orders, items };
 }

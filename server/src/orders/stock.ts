@@ -1,6 +1,8 @@
 import type { CartLine } from '@toptan/contract/cart';
-import { PostgresAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
+import { lockVariants } from '../catalogue/locking-variants';
 import type { Db } from '../db/connect';
+import { givenRows, isPostgres } from '../db/given-rows';
 import { Refusal } from '../refusal';
 
 export interface Shortage {
@@ -16,25 +18,17 @@ export function refuseShortages(shortages: Shortage[]): void {
   throw new Refusal('OUT_OF_STOCK', message.join('; '), { lines });
 }
 
-/**
- * On PostgreSQL, transactions that change several variants must lock them in one order, or they deadlock.
- * It takes a statement of its own: as a subquery of the update, it still deadlocks on the rows' older versions.
- */
-async function lockInOrder(trx: Db, ids: number[]): Promise<void> {
-  if (ids.length === 1 || !(trx.getExecutor().adapter instanceof PostgresAdapter)) return;
-  await trx.selectFrom('variants').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate().execute();
-}
-
 /** Adds or takes the lines' quantities in one statement, and returns the variants that had enough. */
 async function changeStock(trx: Db, lines: CartLine[], sign: 1 | -1): Promise<number[]> {
-  const ids = lines.map((line) => line.variantId);
-  await lockInOrder(trx, ids);
-  const cases = lines.map(({ variantId, qty }) => sql`when ${variantId} then cast(${sign * qty} as integer)`);
-  const changed = sql`stock + case id ${sql.join(cases, sql` `)} end`;
+  if (lines.length > 1 && isPostgres(trx))
+    await lockVariants(
+      trx,
+      lines.map((line) => line.variantId),
+    );
+  const changes = lines.map(({ variantId, qty }) => ({ id: variantId, stock: sign * qty }));
   const { rows } = await sql<{ id: number }>`
-    update variants set stock = ${changed} where id in (${sql.join(ids)}) and ${changed} >= 0 returning id`.execute(
-    trx,
-  );
+    update variants set stock = variants.stock + given.stock from ${givenRows(trx, 'variants', ['id', 'stock'], changes)}
+    where variants.id = given.id and variants.stock + given.stock >= 0 returning variants.id`.execute(trx);
   return rows.map((row) => row.id);
 }
 

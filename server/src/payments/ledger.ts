@@ -17,6 +17,7 @@ export async function recordPayment(trx: Db, orderId: number, amount: Kurus, now
 }
 
 /** Nothing is owed for an amount of 0, such as a shipment that a voucher paid for. */
-export async function recordRefund(trx: Db, refund: Insertable<RefundsTable>): Promise<void> {
-  if (refund.amount > 0) await trx.insertInto('refunds').values(refund).execute();
+export async function recordRefunds(trx: Db, ...refunds: Insertable<RefundsTable>[]): Promise<void> {
+  const owed = refunds.filter((refund) => refund.amount > 0);
+  if (owed.length > 0) await trx.insertInto('refunds').values(owed).execute();
 }

@@ -6,12 +6,12 @@ import { releaseOrder } from '../orders/cancelling';
 import { endHold } from '../orders/holds';
 import { moveShipments } from '../orders/moves';
 import type { OrderRow } from '../orders/tables';
-import { receivedFor, recordPayment, recordRefund } from './ledger';
+import { receivedFor, recordPayment, recordRefunds } from './ledger';
 
 /** Records money that arrived for a locked order. It pays the order if it can; the rest is owed back. */
 export async function receiveMoney(trx: Db, order: OrderRow, amount: Kurus, now: number): Promise<void> {
   const oweBack = (owed: Kurus, reason: RefundReason): Promise<void> =>
-    recordRefund(trx, { orderId: order.id, amount: owed, reason, createdAt: now });
+    recordRefunds(trx, { orderId: order.id, amount: owed, reason, createdAt: now });
 
   await recordPayment(trx, order.id, amount, now);
   if (order.paymentState === 'paid') return oweBack(amount, 'overpaid');

@@ -6,8 +6,8 @@ import type { Marketplace } from '../marketplace';
 
 export async function readSales({ db, now }: Marketplace, storeId: number, days: SalesPeriod = 7): Promise<StoreSales> {
   const start = startOfDay(dayOf(now())) - (days - 1) * DAY;
-  // Literals, because SQLite would take parameters as fractions and not round the quotient down.
-  const dayNumber = sql<number>`("paidAt" - ${sql.lit(start)}) / ${sql.lit(DAY)}`.as('dayNumber');
+  // SQLite would take a bare parameter as a fraction, and not round the quotient down.
+  const dayNumber = sql<number>`("paidAt" - cast(${start} as bigint)) / ${sql.lit(DAY)}`.as('dayNumber');
   const rows = await db
     .selectFrom('shipments')
     .select(({ fn }) => [dayNumber, fn.sum<number>('gross').as('gross'), fn.countAll<number>().as('orderCount')])

@@ -2,7 +2,7 @@ import type { SellerShipment, SellerShipmentRow, ShipmentTab } from '@toptan/con
 import type { NotNull } from 'kysely';
 import { firstThumbnailOf } from '../catalogue/first-thumbnail';
 import type { Db } from '../db/connect';
-import { countOf, readPage, type Page } from '../db/paging';
+import { countOf, inOrderOf, readIdPage, type Page } from '../db/paging';
 import type { Marketplace } from '../marketplace';
 import { addressOf } from '../orders/address';
 import { found } from '../refusal';
@@ -26,16 +26,15 @@ async function readShipments(db: Db, storeId: number, ids: number[]): Promise<Se
     .where('shipmentId', 'in', ids)
     .orderBy('orderLines.id')
     .execute();
-  return ids
-    .flatMap((id) => shipments.find((shipment) => shipment.id === id) ?? [])
+  return inOrderOf(ids, shipments)
     .filter((shipment) => shipment.storeId === storeId && shipment.paidAt !== null)
     .map((shipment) => ({
+      net: shipment.gross - shipment.commission,
       ...shipment,
       address: addressOf(shipment.address),
-      net: shipment.gross - shipment.commission,
       lines: lines
         .filter((line) => line.shipmentId === shipment.id)
-        .map((line) => ({ ...line, photo: firstThumbnailOf(line.photos) })),
+        .map((line) => ({ photo: firstThumbnailOf(line.photos), ...line })),
     }));
 }
 
@@ -68,19 +67,15 @@ export async function listOwnShipments(
   storeId: number,
   { tab = 'new', page }: { tab?: ShipmentTab; page?: number },
 ): Promise<Page<SellerShipmentRow> & { counts: Record<ShipmentTab, number> }> {
-  const own = db.selectFrom('shipments').select('id').where('storeId', '=', storeId);
+  const own = db.selectFrom('shipments').where('storeId', '=', storeId);
   const waiting = own.where('status', '=', 'new').orderBy('paidAt').orderBy('id');
   const tabs = {
     new: waiting.where('openedAt', 'is', null),
     toShip: waiting.where('openedAt', 'is not', null),
     shipped: own.where('shippedAt', 'is not', null).orderBy('shippedAt', 'desc').orderBy('id', 'desc'),
   };
-  const counts = {
-    new: await countOf(tabs.new),
-    toShip: await countOf(tabs.toShip),
-    shipped: await countOf(tabs.shipped),
-  };
-  const { items, ...paging } = await readPage(tabs[tab], page, counts[tab]);
-  const ids = items.map(({ id }) => id);
-  return { ...paging, counts, items: (await readShipments(db, storeId, ids)).map(rowOf) };
+  const [fresh, toShip, shipped] = await Promise.all([countOf(tabs.new), countOf(tabs.toShip), countOf(tabs.shipped)]);
+  const counts = { new: fresh, toShip, shipped };
+  const ids = await readIdPage(tabs[tab], page, counts[tab]);
+  return { ...ids, counts, items: (await readShipments(db, storeId, ids.items)).map(rowOf) };
 }

@@ -205,6 +205,7 @@ describe("the store's list", () => {
     await addProduct(server, store, {
       title: 'Su Isıtıcı',
       brand: 'ARÇELİK',
+      brandKey: 'arcelik',
       sku: 'KY-120',
       barcode: '8691',
       active: 0,

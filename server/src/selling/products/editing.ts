@@ -14,6 +14,7 @@ type Columns = Updateable<ProductsTable>;
 const columnsOf = ({ variants, barcode, active, ...form }: ProductForm): Columns & Pick<ProductsTable, 'titleKey'> => ({
   ...form,
   titleKey: nameKey(form.title),
+  brandKey: form.brand && nameKey(form.brand),
   barcode: barcode === '' ? null : barcode,
   active: active === undefined ? undefined : active ? 1 : 0,
 });

@@ -1,70 +1,65 @@
 import { photoPath, thumbnailPath } from '@toptan/contract/catalogue';
 import type { SellerProduct } from '@toptan/contract/seller-products';
 import { nameKey } from '@toptan/contract/text';
-import { expressionBuilder, sql, type Expression, type Selectable, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { photoNamesOf } from '../../catalogue/photo-names';
-import type { ProductsTable } from '../../catalogue/tables';
 import type { Db } from '../../db/connect';
-import { readPage, type Page } from '../../db/paging';
-import type { Tables } from '../../db/tables';
+import { pageOfList, readIdPage, type Page } from '../../db/paging';
 import { found } from '../../refusal';
 
-async function withVariants(db: Db, products: Selectable<ProductsTable>[]): Promise<SellerProduct[]> {
-  if (products.length === 0) return [];
-  const ids = products.map((product) => product.id);
-  const variants = await db
-    .selectFrom('variants')
-    .select(['id', 'productId', 'optionLabel', 'price', 'stock'])
-    .where('productId', 'in', ids)
-    .where('archived', '=', 0)
-    .orderBy('id')
-    .execute();
-  return products.map((product) => ({
-    ...product,
-    active: product.active === 1,
-    hidden: product.hidden === 1,
-    photos: photoNamesOf(product.photos).map((name) => ({
-      name,
-      path: photoPath(name),
-      thumbnail: thumbnailPath(name),
-    })),
-    variants: variants.filter((variant) => variant.productId === product.id),
-  }));
-}
-
-export async function readOwnProduct(db: Db, storeId: number, id: number): Promise<SellerProduct> {
-  const rows = await db
-    .selectFrom('products')
-    .selectAll()
-    .where('id', '=', id)
-    .where('storeId', '=', storeId)
-    .execute();
-  return found((await withVariants(db, rows))[0], 'product');
-}
-
-const holds = (column: Expression<unknown>, word: string): Expression<SqlBool> =>
-  sql`${column} like ${`%${word.replace(/[%_!]/g, '!$&')}%`} escape '!'`;
-
-/** The buyers' search knows only what is on sale, and a seller must find the rest too. */
-async function matching(db: Db, storeId: number, text: string): Promise<Expression<SqlBool>> {
-  // The database can't fold Turkish letters, so the store's brands are matched here.
-  const rows = await db.selectFrom('products').select('brand').distinct().where('storeId', '=', storeId).execute();
-  const brands = rows.map(({ brand }) => ({ brand, key: nameKey(brand) }));
-  const eb = expressionBuilder<Tables, 'products'>();
-  const words = [...new Set(nameKey(text).split(' '))].map((word) => {
-    const named = brands
-      .filter(({ key }) => key.startsWith(word) || key.includes(` ${word}`))
-      .map(({ brand }) => brand);
-    return eb.or([holds(eb.ref('titleKey'), word), ...(named.length > 0 ? [eb('brand', 'in', named)] : [])]);
-  });
-  const bearers = db.selectFrom('variants').select('productId').where('barcode', '=', text);
-  return eb.or([
-    eb.and(words),
-    eb('sku', '=', text),
-    holds(eb.fn('lower', ['sku']), text.toLowerCase()),
-    eb('barcode', '=', text),
-    eb('id', 'in', bearers),
+/** Those of `ids` that are the store's, newest first. */
+async function readProducts(db: Db, storeId: number, ids: number[]): Promise<SellerProduct[]> {
+  if (ids.length === 0) return [];
+  const [products, variants] = await Promise.all([
+    db.selectFrom('products').selectAll().where('id', 'in', ids).orderBy('id', 'desc').execute(),
+    db
+      .selectFrom('variants')
+      .select(['id', 'productId', 'optionLabel', 'price', 'stock'])
+      .where('productId', 'in', ids)
+      .where('archived', '=', 0)
+      .orderBy('id')
+      .execute(),
   ]);
+  return products
+    .filter((product) => product.storeId === storeId)
+    .map((product) => ({
+      variants: variants.filter((variant) => variant.productId === product.id),
+      ...product,
+      active: product.active === 1,
+      hidden: product.hidden === 1,
+      photos: photoNamesOf(product.photos).map((name) => ({
+        name,
+        path: photoPath(name),
+        thumbnail: thumbnailPath(name),
+      })),
+    }));
+}
+
+export const readOwnProduct = async (db: Db, storeId: number, id: number): Promise<SellerProduct> =>
+  found((await readProducts(db, storeId, [id]))[0], 'product');
+
+const holds = (column: string, text: string, before = '%'): Expression<SqlBool> =>
+  sql`${sql.raw(column)} like ${`${before}${text.replace(/[%_!]/g, '!$&')}%`} escape '!'`;
+
+/** Newest first. The buyers' search knows only what is on sale, and a seller must find the rest too. */
+async function findIds(db: Db, storeId: number, text: string): Promise<number[]> {
+  const words = [...new Set(nameKey(text).split(' '))];
+  const own = db.selectFrom('products').select('products.id').where('storeId', '=', storeId);
+  const named = own.where((eb) =>
+    eb.or([
+      eb.and(words.map((word) => eb.or([holds('"titleKey"', word), holds(`' ' || "brandKey"`, word, '% ')]))),
+      eb('sku', '=', text),
+      holds('lower(sku)', text.toLowerCase()),
+    ]),
+  );
+  const bearers = db.selectFrom('variants').select('productId').where('barcode', '=', text);
+  const all = named.unionAll(own.where('barcode', '=', text)).unionAll(own.where('id', 'in', bearers));
+  // One pass over the store gives both the page and the total, and one text is far quicker to send than many rows.
+  const { ids } = await db
+    .selectFrom(all.as('found'))
+    .select(sql<string | null>`string_agg(cast(id as text), ',')`.as('ids'))
+    .executeTakeFirstOrThrow();
+  return [...new Set(ids?.split(',').map(Number))].sort((a, b) => b - a);
 }
 
 export async function listOwnProducts(
@@ -72,7 +67,7 @@ export async function listOwnProducts(
   storeId: number,
   { q, page }: { q?: string; page?: number },
 ): Promise<Page<SellerProduct>> {
-  const all = db.selectFrom('products').selectAll().where('storeId', '=', storeId).orderBy('id', 'desc');
-  const products = await readPage(q ? all.where(await matching(db, storeId, q)) : all, page);
-  return { ...products, items: await withVariants(db, products.items) };
+  const all = db.selectFrom('products').where('storeId', '=', storeId).orderBy('id', 'desc');
+  const ids = q ? pageOfList(await findIds(db, storeId, q), page) : await readIdPage(all, page);
+  return { ...ids, items: await readProducts(db, storeId, ids.items) };
 }

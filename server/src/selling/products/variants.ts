@@ -1,33 +1,46 @@
 import { stockChanges, type QuickEditForm, type VariantForm } from '@toptan/contract/product-form';
 import { nameKey } from '@toptan/contract/text';
-import type { Selectable, Updateable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import { lockVariants } from '../../catalogue/locking-variants';
 import type { VariantsTable } from '../../catalogue/tables';
 import type { Db } from '../../db/connect';
+import { givenRows } from '../../db/given-rows';
 import { found, Refusal } from '../../refusal';
 
 type Variant = Selectable<VariantsTable>;
 
-interface VariantEdit {
+const EDITABLE = ['optionLabel', 'price', 'stock', 'archived'] as const;
+
+/** A column that it leaves out stays as it is. */
+interface VariantEdit extends Partial<Pick<Variant, (typeof EDITABLE)[number]>> {
   id: number;
-  columns: Updateable<VariantsTable>;
   seenStock?: number;
 }
 
 /**
  * A new stock figure is taken only while the stock is what the seller saw, or already that figure, as after a
- * save whose answer was lost. Variants change in id order, as at checkout, so that the two can't deadlock.
+ * save whose answer was lost.
  */
 async function applyEdits(trx: Db, edits: VariantEdit[]): Promise<void> {
-  const stale: number[] = [];
-  for (const { id, columns, seenStock } of edits.toSorted((a, b) => a.id - b.id)) {
-    const update = trx.updateTable('variants').set(columns).where('id', '=', id);
-    const { stock } = columns;
-    const guarded = stock === undefined ? update : update.where('stock', 'in', [stock, seenStock ?? stock]);
-    if ((await guarded.executeTakeFirstOrThrow()).numUpdatedRows === 0n) stale.push(id);
+  if (edits.length === 0) return;
+  const ids = edits.map((edit) => edit.id);
+  const present = await lockVariants(trx, ids);
+  const stale = present.filter(({ id, stock }) =>
+    edits.some(
+      (edit) => edit.id === id && edit.stock !== undefined && stock !== edit.stock && stock !== edit.seenStock,
+    ),
+  );
+  if (stale.length > 0) {
+    throw new Refusal(
+      'STOCK_CHANGED',
+      'The stock has changed since you saw it',
+      stockChanges.encode({ variants: stale }),
+    );
   }
-  if (stale.length === 0) return;
-  const variants = await trx.selectFrom('variants').select(['id', 'stock']).where('id', 'in', stale).execute();
-  throw new Refusal('STOCK_CHANGED', 'The stock has changed since you saw it', stockChanges.encode({ variants }));
+  const changes = EDITABLE.map((name) => `"${name}" = coalesce(given."${name}", variants."${name}")`);
+  await sql`
+    update variants set ${sql.raw(changes.join())} from ${givenRows(trx, 'variants', ['id', ...EDITABLE], edits)}
+    where variants.id = given.id`.execute(trx);
 }
 
 /** A row without an id takes up the variant of the same name, so that carts which hold it work again. */
@@ -58,13 +71,13 @@ export async function saveVariants(trx: Db, productId: number, rows: VariantForm
     const variant = variantOf(row, stored, rows);
     if (variant) {
       const seenStock = row.seenStock ?? (variant.archived ? variant.stock : undefined);
-      edits.push({ id: variant.id, columns: { optionLabel, price, stock, archived: 0 }, seenStock });
+      edits.push({ id: variant.id, optionLabel, price, stock, archived: 0, seenStock });
     } else {
       added.push({ productId, optionLabel, price, stock: stock ?? 0 });
     }
   }
   const dropped = stored.filter(({ id, archived }) => !archived && !edits.some((edit) => edit.id === id));
-  await applyEdits(trx, [...edits, ...dropped.map(({ id }) => ({ id, columns: { archived: 1 as const } }))]);
+  await applyEdits(trx, [...edits, ...dropped.map(({ id }) => ({ id, archived: 1 as const }))]);
   if (added.length > 0) await trx.insertInto('variants').values(added).execute();
 }
 
@@ -79,7 +92,6 @@ export async function editVariant(db: Db, storeId: number, id: number, form: Qui
     .where('storeId', '=', storeId)
     .executeTakeFirst();
   const { productId } = found(variant, 'variant');
-  const { seenStock, ...columns } = form;
-  await db.transaction().execute((trx) => applyEdits(trx, [{ id, columns, seenStock }]));
+  await db.transaction().execute((trx) => applyEdits(trx, [{ id, ...form }]));
   return productId;
 }
