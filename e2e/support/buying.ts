@@ -30,7 +30,6 @@ export async function reachReview(page, method) {
   await fill(page, {
     'Full name': 'Ayşe Kaya',
     'E-mail': 'ayse@example.com',
-    Recipient: 'Ayşe Kaya',
     Phone: '0 (532) 123-45-67',
     District: 'Bağcılar',
     'Street address': 'Gül Sokak 5',

@@ -43,12 +43,18 @@ export default function WriteReviewRoute(): ReactNode {
   if (!member) {
     return <SignInPrompt title={t('community.writeReview')} icon="star" message={t('community.signInToReview')} />;
   }
+  const footer = (
+    <>
+      {refusalIn(sending.error, 'NOT_FOUND') ? (
+        <Notice kind="error" text={t('community.notYourOrder')} />
+      ) : (
+        <FailureNotice error={sending.error} />
+      )}
+      <OnlineButton label={t('community.send')} busy={sending.isPending} onPress={submit} />
+    </>
+  );
   return (
-    <ScreenFrame
-      title={t('community.writeReview')}
-      back
-      footer={<OnlineButton label={t('community.send')} busy={sending.isPending} onPress={submit} />}
-    >
+    <ScreenFrame title={t('community.writeReview')} back footer={footer}>
       {!!title && <AppText variant="strong">{title}</AppText>}
       <StarPicker value={stars.field.value} onChange={stars.field.onChange} invalid={stars.fieldState.invalid} />
       <FormField
@@ -58,11 +64,6 @@ export default function WriteReviewRoute(): ReactNode {
         hint={t('community.reviewHint')}
         multiline
       />
-      {refusalIn(sending.error, 'NOT_FOUND') ? (
-        <Notice kind="error" text={t('community.notYourOrder')} />
-      ) : (
-        <FailureNotice error={sending.error} />
-      )}
       {guard.dialog}
     </ScreenFrame>
   );

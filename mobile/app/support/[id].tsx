@@ -50,7 +50,14 @@ export default function SupportThreadRoute(): ReactNode {
       title={t('support.title')}
       back
       onRefresh={query.refetch}
-      footer={query.data && <OnlineButton label={t('support.send')} busy={sending.isPending} onPress={submit} />}
+      footer={
+        query.data && (
+          <>
+            <FailureNotice error={sending.error} />
+            <OnlineButton label={t('support.send')} busy={sending.isPending} onPress={submit} />
+          </>
+        )
+      }
     >
       <Loaded query={query}>
         {({ subject, orderNumber, status, messages }) => (
@@ -66,7 +73,6 @@ export default function SupportThreadRoute(): ReactNode {
             </View>
             {status === 'closed' && <Notice text={t('support.closedHint')} />}
             <FormField control={form.control} name="text" label={t('support.message')} multiline />
-            <FailureNotice error={sending.error} />
           </>
         )}
       </Loaded>

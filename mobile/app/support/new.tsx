@@ -43,7 +43,12 @@ export default function NewRequestRoute(): ReactNode {
       label={t('support.title')}
       title={t('support.newRequest')}
       back
-      footer={<OnlineButton label={t('support.send')} busy={sending.isPending} onPress={submit} />}
+      footer={
+        <>
+          <FailureNotice error={sending.error} />
+          <OnlineButton label={t('support.send')} busy={sending.isPending} onPress={submit} />
+        </>
+      }
     >
       {orderId > 0 && earlier.items.length > 0 && (
         <ListRow icon="inbox" title={t('support.earlier')} onPress={() => router.push(`/support${suffix}`)} />
@@ -57,7 +62,6 @@ export default function NewRequestRoute(): ReactNode {
         hint={t('support.messageHint')}
         multiline
       />
-      <FailureNotice error={sending.error} />
       {guard.dialog}
     </ScreenFrame>
   );

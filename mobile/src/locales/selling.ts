@@ -44,6 +44,7 @@ export const sellingTexts = defineTexts({
     cargo: {
       title: 'Dispatch',
       company: 'Cargo company',
+      incomplete: 'Check the cargo company and the tracking number.',
       trackingNo: 'Tracking number',
       correct: 'Correct tracking',
       submit: { ship: 'Mark as shipped', correct: 'Save tracking' },
@@ -137,6 +138,7 @@ export const sellingTexts = defineTexts({
     cargo: {
       title: 'Gönderim',
       company: 'Kargo firması',
+      incomplete: 'Kargo firmasını ve takip numarasını kontrol edin.',
       trackingNo: 'Takip numarası',
       correct: 'Takip bilgisini düzelt',
       submit: { ship: 'Kargoya verildi olarak işaretle', correct: 'Takip bilgisini kaydet' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SellerShipmentDetail } from '@/components/selling/SellerShipmentDetail';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useSellerShipment } from '@/hooks/useSellerShipments';
@@ -15,11 +16,13 @@ export default function SellerShipmentScreen(): ReactNode {
   const id = idFromRoute(useLocalSearchParams().id);
   const query = useSellerShipment(id);
   const actions = useShipmentActions(id, query.data);
-  const { purpose, error } = actions;
+  const { purpose, error, form } = actions;
+  // The fields and their errors may be below the fold.
+  const incomplete = !!purpose && Object.keys(form.formState.errors).length > 0;
 
   const footer = (
     <>
-      <FailureNotice error={error} />
+      {incomplete ? <Notice kind="error" text={t('selling.cargo.incomplete')} /> : <FailureNotice error={error} />}
       {purpose && (
         <OnlineButton label={t(`selling.cargo.submit.${purpose}`)} busy={actions.busy} onPress={actions.submit} />
       )}

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { tryVoucher } from '@/api/endpoints/cart';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Glyph } from '@/components/ui/Glyph';
 import { InputBox } from '@/components/ui/InputBox';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RowText } from '@/components/ui/RowText';
 import { Section } from '@/components/ui/Section';
 import { TextLink } from '@/components/ui/TextLink';
 import { useFormats } from '@/hooks/useFormats';
@@ -37,11 +38,11 @@ export function VoucherBox({ cart }: { cart: PricedCart }): ReactNode {
     const terms = { minSpend: formats.lira(voucher.minSpend), storeName: voucher.storeName };
     return (
       <Section title={t('cart.voucher')}>
-        <ListRow
-          icon="tag"
-          title={voucher.code}
-          trailing={<TextLink label={t('common.remove')} onPress={() => holdVoucher(null)} />}
-        />
+        <View className="flex-row items-center gap-3 rounded-lg border border-ink px-3">
+          <Glyph name="tag" size={18} />
+          <RowText title={voucher.code} strong />
+          <TextLink label={t('common.remove')} onPress={() => holdVoucher(null)} />
+        </View>
         {voucherFault && <Notice kind="error" text={t(`cart.refusals.${voucherFault}`, terms)} />}
         {cart.voucherRaisesTotal && <Notice text={t('cart.voucherRaisesTotal')} />}
       </Section>

@@ -2,14 +2,15 @@ import { MAX_ADDRESSES } from '@toptan/contract/addresses';
 import { orderRequest } from '@toptan/contract/ordering';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmailField } from '@/components/account/EmailField';
 import { AddressFields } from '@/components/address/AddressFields';
 import { RowBones } from '@/components/skeletons/RowBones';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSavedAddresses } from '@/hooks/useSavedAddresses';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -40,6 +41,11 @@ export function DeliveryStep({ problem, onDone }: { problem?: string; onDone: ()
   const saved = pickedId === undefined ? suggested : book.find(({ id }) => id === pickedId);
   const mayBook = !!member && book.length < MAX_ADDRESSES;
 
+  function suggestRecipient(): void {
+    const { contact, address } = form.getValues();
+    if (contact.name && !address.recipient) form.setValue('address.recipient', contact.name, { shouldValidate: true });
+  }
+
   function submit(): Promise<void> {
     if (saved) form.setValue('address', typedAddress(saved));
     return form.handleSubmit((delivery) => {
@@ -62,9 +68,13 @@ export function DeliveryStep({ problem, onDone }: { problem?: string; onDone: ()
         label={t('account.entry.name')}
         autoComplete="name"
         autoCapitalize="words"
+        onBlur={suggestRecipient}
       />
       <EmailField control={control} name="contact.email" label={t('account.entry.email')} />
-      <Section title={t('checkout.address')} className="border-t border-hairline pt-5">
+      <View className="gap-4 border-t border-hairline pt-5">
+        <AppText variant="price" role="heading" aria-level={2}>
+          {t('checkout.address')}
+        </AppText>
         {isLoading && <RowBones rows={2} />}
         {book.length > 0 && <AddressChoice book={book} chosenId={saved?.id ?? null} onPick={pick} />}
         {!isLoading && !saved && (
@@ -80,7 +90,7 @@ export function DeliveryStep({ problem, onDone }: { problem?: string; onDone: ()
             )}
           </>
         )}
-      </Section>
+      </View>
       {dialog}
     </StepFrame>
   );

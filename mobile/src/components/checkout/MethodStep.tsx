@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fetchPaymentMethods } from '@/api/endpoints/checkout';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
+import { usePricedCart } from '@/hooks/usePricedCart';
 import { choose, useCheckout } from '@/stores/checkout';
 import { StepFrame } from './StepFrame';
 
@@ -14,6 +16,7 @@ export function MethodStep({ onBack, onDone }: { onBack: () => void; onDone: () 
   const { t } = useTranslation();
   const query = useQuery({ queryKey: ['payment-methods'], queryFn: fetchPaymentMethods, staleTime: 0 });
   const kept = useCheckout(({ choices }) => choices.method);
+  const { total } = usePricedCart();
   const chosen = query.data?.find((method) => method === kept) ?? query.data?.[0];
 
   function keep(): void {
@@ -25,7 +28,12 @@ export function MethodStep({ onBack, onDone }: { onBack: () => void; onDone: () 
     <StepFrame
       step="payment"
       onBack={onBack}
-      footer={<ActionButton label={t('checkout.continue')} disabled={!chosen} onPress={keep} />}
+      footer={
+        <>
+          <AmountRow total label={t('cart.total')} amount={total} />
+          <ActionButton label={t('checkout.continue')} disabled={!chosen} onPress={keep} />
+        </>
+      }
     >
       <Loaded query={query}>
         {(methods) =>

@@ -24,7 +24,7 @@ export function OrderedLine({ line, delivered }: { line: OrderLine; delivered: b
         <RowText title={line.title} detail={detail} strong={false} />
       </Pressable>
       {delivered && (
-        <View className="self-end">
+        <View className="ml-[68px] self-start">
           {line.reviewed ? (
             <Tag kind="soft" label={t('orders.rated')} />
           ) : (
