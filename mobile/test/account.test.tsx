@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useSession } from '@/stores/session';
 import { addMember, currentAddress, openApp, setAirplaneMode, signInAs, withMarketplace } from './support/app';
 import { device } from './support/device';
+import { press, type } from './support/user';
 
 const server = withMarketplace();
 const keychain = () => [...device.keychain.values()].join();
@@ -10,10 +11,10 @@ test('the token is kept in the keychain alone, and signing out revokes it', asyn
   const account = { name: 'Ayşe Kaya', email: 'ayse@example.com', password: 'uzun-bir-parola' };
   await server.post('/auth/signup', account);
   openApp('/account');
-  await userEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), account.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), account.password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await press('Sign in');
+  await type('E-mail', account.email);
+  await type('Password', account.password);
+  await press('Sign in');
   const signOut = await screen.findByRole('button', { name: 'Sign out' });
 
   const { token } = useSession.getState();

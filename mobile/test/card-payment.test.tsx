@@ -1,17 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCart } from '@/stores/cart';
 import { addMember, currentAddress, openApp, setAirplaneMode, signInAs, withMarketplace } from './support/app';
-import {
-  cartOf,
-  confirmationShown,
-  heading,
-  ordersFor,
-  press,
-  reachReview,
-  signInAgain,
-  signOut,
-  startCart,
-} from './support/buying';
+import { cartOf, confirmationShown, ordersFor, reachReview, startCart } from './support/buying';
+import { heading, press, signInAgain, signOut } from './support/user';
 
 const bankSettings = {};
 let bank;
@@ -98,6 +89,17 @@ test("a member's payment waits out of sight while they are signed out", async ()
   const again = await signInAgain(server, member);
   await screen.findByText('Payment received. Your order is placed.');
   await waitFor(async () => expect(await cartOf(again)).toEqual([]));
+});
+
+test('a bank that never decides does not keep the buyer out of Checkout', async () => {
+  const { page, product } = await openCardPage();
+  await payWith('pending', page);
+  await press('Close');
+  await press('Cancel order');
+  await press('Yes, cancel');
+  await screen.findByText(/cancelled before the bank answered/);
+  expect(screen.getByRole('button', { name: 'Place order' })).toBeEnabled();
+  expect(await ordersFor(server, product)).toMatchObject([{ paymentState: 'failed' }]);
 });
 
 test('money taken for an order that was cancelled meanwhile is shown as a refund, never as "no charge"', async () => {

@@ -3,7 +3,8 @@ import { MAX_LINES } from '@toptan/contract/cart';
 import { syncCart } from '@/lib/cart-sync';
 import { putLine, useCart } from '@/stores/cart';
 import { addMember, addProduct, addStore, openApp, setAirplaneMode, signInAs, withMarketplace } from './support/app';
-import { cartOf, go, heading, press, signInAgain, signOut, startCart } from './support/buying';
+import { cartOf, startCart } from './support/buying';
+import { go, heading, press, signInAgain, signOut } from './support/user';
 
 const server = withMarketplace();
 const linesOf = (variants, qty) => variants.map(({ id }) => ({ variantId: String(id), qty }));

@@ -1,22 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { useCart } from '@/stores/cart';
+import { useKeptOrders } from '@/stores/order-tokens';
 import { addMember, currentAddress, signInAs, withMarketplace } from './support/app';
-import {
-  ADDRESS,
-  cartOf,
-  confirmationShown,
-  go,
-  heading,
-  ordersFor,
-  press,
-  reachReview,
-  signInAgain,
-  startCart,
-  type,
-} from './support/buying';
+import { ADDRESS, cartOf, confirmationShown, ordersFor, reachReview, startCart } from './support/buying';
 import { device } from './support/device';
 import { withRelay } from './support/relay';
+import { go, heading, press, signInAgain, signOut, type } from './support/user';
 
 const { addVoucher } = globalThis.serverHelpers.orders;
 const server = withMarketplace();
@@ -68,6 +58,8 @@ test("a guest's unanswered order is the same order after they sign in, and leave
   await screen.findByText('IBAN');
   expect(await ordersFor(server, product)).toMatchObject([{ userId: null }]);
   await waitFor(async () => expect(await cartOf(member)).toEqual([]));
+  await signOut();
+  expect(useKeptOrders.getState().orders).toHaveLength(1);
 });
 
 test("an order is not sent, as a guest's or at all, once the session is revoked", async () => {

@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { orderWithToken } from '@toptan/contract/order';
 import { rememberOrder, useKeptOrders } from '@/stores/order-tokens';
 import { addMember, addProduct, addStore, currentAddress, openApp, signInAs, withMarketplace } from './support/app';
-import { press, signOut, type } from './support/buying';
 import { device } from './support/device';
+import { press, signOut, type } from './support/user';
 
 const { deliveredOrder } = globalThis.serverHelpers.orders;
 const server = withMarketplace();

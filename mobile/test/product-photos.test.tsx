@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { fetchOwnProduct, sendPhoto } from '@/api/endpoints/seller-products';
 import { RouteFailure } from '@/api/failure';
 import { addMember, addStore, openApp, setAirplaneMode, signInAs, withMarketplace } from './support/app';
+import { press, type } from './support/user';
 
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
@@ -23,7 +24,6 @@ const picker = jest.mocked(ImagePicker);
 const upload = jest.mocked(sendPhoto);
 const picked = (...names) => ({ canceled: false, assets: [...names].map((name) => ({ uri: `file:///${name}.jpg` })) });
 const button = (name) => screen.getByRole('button', { name });
-const press = (name) => userEvent.press(button(name));
 
 let seller;
 beforeEach(async () => {
@@ -77,10 +77,10 @@ test('a failed upload keeps the form, and a retry sends only what is left', asyn
   upload.mockImplementation(accept).mockImplementationOnce(accept).mockRejectedValueOnce(new RouteFailure('server'));
   await press('From library');
   await screen.findByText('2 / 8');
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Çelik Termos');
-  await userEvent.press(screen.getByRole('radio', { name: 'Kitchenware' }));
-  fireEvent.changeText(screen.getByLabelText('Price (₺)'), '249,90');
-  fireEvent.changeText(screen.getByLabelText('Stock'), '5');
+  await type('Title', 'Çelik Termos');
+  await press('Kitchenware', 'radio');
+  await type('Price (₺)', '249,90');
+  await type('Stock', '5');
   await press('Save');
 
   await screen.findByText(/The product is saved, but not all of its photos/);

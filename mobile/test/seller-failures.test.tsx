@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addMember, addProduct, addStore, openApp, setAirplaneMode, signInAs, withMarketplace } from './support/app';
-import { press, type } from './support/buying';
 import { withRelay } from './support/relay';
+import { press, type } from './support/user';
 
 const { paidOrder, reread } = globalThis.serverHelpers.orders;
 const server = withMarketplace();

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import type { Order } from '@toptan/contract/order';
 import type { CardOutcome } from '@toptan/contract/payment';
 import { useEffect, useEffectEvent } from 'react';
 import { checkCardPayment } from '@/api/endpoints/checkout';
@@ -7,7 +8,13 @@ import { finishCheckout } from '@/lib/place-order';
 import { NOT_SAVED } from '@/lib/server-data';
 import { closeCard, type OpenCardPayment } from '@/stores/checkout';
 
-export type CardVerdict = Exclude<CardOutcome, 'pending'>;
+/** `undecided`: cancelled while the bank is silent. The server goes on asking, and owes back whatever is taken. */
+export type CardVerdict = Exclude<CardOutcome, 'pending'> | 'undecided';
+
+function verdictOf({ outcome, order }: { outcome: CardOutcome; order: Order }): CardVerdict | undefined {
+  if (outcome !== 'pending') return outcome;
+  return order.paymentState === 'failed' ? 'undecided' : undefined;
+}
 
 interface CardCheck {
   /** The buyer can no longer pay, so an order that the bank has no record of may be cancelled. */
@@ -16,16 +23,16 @@ interface CardCheck {
   onVerdict: (verdict: CardVerdict) => void;
 }
 
-/** Asks until the server has the bank's word, and then closes the payment. Returns why the last try failed. */
-export function useCardCheck({ orderId, lines }: OpenCardPayment, check: CardCheck): unknown {
-  const { data: outcome, error } = useQuery({
+/** Asks until the order is paid or cancelled, and then closes the payment. */
+export function useCardCheck({ orderId, lines }: OpenCardPayment, check: CardCheck): { order?: Order; error: unknown } {
+  const { data, error } = useQuery({
     ...NOT_SAVED,
     queryKey: ['card-check', orderId, check.pageClosed],
     queryFn: () => checkCardPayment(orderId, check.pageClosed),
     refetchInterval: check.askEvery,
     gcTime: 0,
   });
-  const verdict = outcome === 'pending' ? undefined : outcome;
+  const verdict = data && verdictOf(data);
   const decided = !!verdict || !!refusalIn(error, 'NOT_FOUND');
 
   const close = useEffectEvent(() => {
@@ -36,5 +43,5 @@ export function useCardCheck({ orderId, lines }: OpenCardPayment, check: CardChe
   useEffect(() => {
     if (decided) close();
   }, [decided]);
-  return error;
+  return { order: data?.order, error };
 }

@@ -86,7 +86,7 @@ export async function placeOrder(request: OrderRequest, language: Language): Pro
   const order = await send(attempt, !!earlier);
   // Signed out while it was on its way: the order is theirs to see when they come back.
   if (!concerns(currentMemberId())(attempt)) return { orderId: order.id, done: false };
-  await rememberOrder(order);
+  await rememberOrder(order, attempt.memberId);
   const { lines, address } = attempt.request;
   if (useCheckout.getState().choices.addressToBook) void addToBook(address);
 

@@ -26,6 +26,7 @@ export const checkoutTexts = defineTexts({
     verdict: {
       paid: 'Payment received. Your order is placed.',
       failed: 'Payment not completed, no charge made',
+      undecided: 'The order was cancelled before the bank answered. If it takes the payment, that will be refunded.',
       refund_due: 'The order was cancelled, but the bank took the payment. It will be refunded to your card.',
     },
     refusals: {
@@ -61,6 +62,7 @@ export const checkoutTexts = defineTexts({
     verdict: {
       paid: 'Ödeme alındı. Siparişiniz oluştu.',
       failed: 'Ödeme tamamlanmadı, ücret alınmadı',
+      undecided: 'Sipariş, banka yanıt vermeden iptal edildi. Banka ödemeyi alırsa tutar iade edilir.',
       refund_due: 'Sipariş iptal edildi ancak banka ödemeyi aldı. Tutar kartınıza iade edilecek.',
     },
     refusals: {

@@ -3,7 +3,7 @@ import { defineTexts } from './define';
 export const listingTexts = defineTexts({
   en: {
     products: 'Products',
-    find: 'Title, brand, stock code or barcode',
+    find: 'Title, brand, code, barcode',
     clear: 'Clear search',
     none: 'No products yet',
     noneHint: 'What you add appears here, with its price and stock.',
@@ -56,7 +56,7 @@ export const listingTexts = defineTexts({
   },
   tr: {
     products: 'Ürünler',
-    find: 'Ad, marka, stok kodu veya barkod',
+    find: 'Ad, marka, kod, barkod',
     clear: 'Aramayı temizle',
     none: 'Henüz ürün yok',
     noneHint: 'Eklediğiniz ürünler, fiyat ve stoklarıyla burada görünür.',
@@ -96,7 +96,7 @@ export const listingTexts = defineTexts({
     checkFields: 'İşaretli alanları kontrol edin.',
     saved: 'Ürün kaydedildi',
     photos: 'Fotoğraflar',
-    source: { camera: 'Fotoğraf çek', library: 'Galeriden seç' },
+    source: { camera: 'Fotoğraf çek', library: 'Galeriden' },
     denied: { camera: 'Kamera izni kapalı.', library: 'Galeri izni kapalı.' },
     pickFailed: 'Fotoğraf eklenemedi. Tekrar deneyin ya da başkasını seçin.',
     removePhoto: '{{number}}. fotoğrafı kaldır',

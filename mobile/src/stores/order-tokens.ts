@@ -13,7 +13,7 @@ export interface KeptOrder {
   id: number;
   number: string;
   createdAt: number;
-  /** Who was signed in when it was kept. It leaves the phone with them. */
+  /** The member who placed it or looked it up. It leaves the phone with them. */
   memberId: number | null;
 }
 
@@ -41,9 +41,12 @@ export function forgetKeptOrders(isDoomed: (order: KeptOrder, place: number) => 
 }
 
 /** Takes the answer of placing or lookup. A token that the keychain refuses lasts until the app is closed. */
-export async function rememberOrder({ orderToken, ...order }: OrderWithToken): Promise<void> {
+export async function rememberOrder(
+  { orderToken, ...order }: OrderWithToken,
+  memberId = currentMemberId(),
+): Promise<void> {
   const { id, number, createdAt } = order;
-  const kept = { id, number, createdAt, memberId: currentMemberId() };
+  const kept = { id, number, createdAt, memberId };
   tokens.set(id, orderToken);
   setState({ orders: [kept, ...getState().orders.filter((each) => each.id !== id)] });
   forgetKeptOrders((_, place) => place >= KEPT_ORDERS);

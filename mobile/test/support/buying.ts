@@ -1,8 +1,7 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { choose } from '@/stores/checkout';
-import { endSession } from '@/stores/session';
-import { addProduct, addStore, currentAddress, openApp, signInAs } from './app';
+import { addProduct, addStore, currentAddress, openApp } from './app';
+import { press } from './user';
 
 export const ADDRESS = {
   recipient: 'Ayşe Kaya',
@@ -12,22 +11,8 @@ export const ADDRESS = {
   street: 'Gül Sokak 5',
 };
 
-export const press = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
-export const heading = (name) => screen.findByRole('heading', { name });
-// A section's title may bear the label too, before its field.
-export const type = async (label, text) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
-export const go = (address) => act(() => router.navigate(address));
 export const cartOf = async (member) => (await member.get('/cart')).body.lines.map(({ qty }) => qty);
 export const confirmationShown = () => waitFor(() => expect(currentAddress()).toMatch(/^\/order\/\d+\?placed=1/));
-export const signOut = () => act(endSession);
-
-/** Gives the member a new session, as after a 401 or a sign-out. */
-export async function signInAgain(server, member) {
-  const token = await globalThis.serverHelpers.openSession(server.db, member.id, Date.now());
-  const again = { ...member, token, ...server.as(token) };
-  await act(() => signInAs(again));
-  return again;
-}
 
 /** Opens the app and ends in the cart, with one drill of ₺100 in it. */
 export async function startCart(server) {

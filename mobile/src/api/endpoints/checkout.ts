@@ -1,13 +1,8 @@
 import type { Language } from '@toptan/contract/money';
 import type { OrderWithToken, PaymentMethod } from '@toptan/contract/order';
 import { placeOrderRoute } from '@toptan/contract/ordering';
-import {
-  cardCheckRoute,
-  cardSessionRoute,
-  paymentMethodsRoute,
-  type CardOutcome,
-  type CardSession,
-} from '@toptan/contract/payment';
+import { cardCheckRoute, cardSessionRoute, paymentMethodsRoute, type CardSession } from '@toptan/contract/payment';
+import type { AnswerOf } from '@toptan/contract/route';
 import type { OrderAttempt } from '@/stores/checkout';
 import { orderHeaders } from '@/stores/order-tokens';
 import { callRoute } from '../client';
@@ -24,5 +19,5 @@ export const sendOrder = ({ request, key, memberId }: OrderAttempt): Promise<Ord
 export const openCardSession = async (id: number, language: Language): Promise<CardSession> =>
   callRoute(cardSessionRoute, { params: { id }, query: { language }, headers: await orderHeaders(id) });
 
-export const checkCardPayment = async (id: number, pageClosed: boolean): Promise<CardOutcome> =>
-  (await callRoute(cardCheckRoute, { params: { id }, body: { pageClosed }, headers: await orderHeaders(id) })).outcome;
+export const checkCardPayment = async (id: number, pageClosed: boolean): Promise<AnswerOf<typeof cardCheckRoute>> =>
+  callRoute(cardCheckRoute, { params: { id }, body: { pageClosed }, headers: await orderHeaders(id) });

@@ -19,18 +19,22 @@ export function CartRow({ line }: { line: OfferedLine }): ReactNode {
   const { title, stock } = offer;
   return (
     <View className="gap-2 border-b border-hairline pb-3">
-      <Pressable
-        role="link"
-        onPress={() => router.push(`/product/${offer.productId}?variant=${offer.variantId}`)}
-        className="flex-row items-center gap-3 active:opacity-60"
-      >
-        <ProductPicture photo={offer.photo} categoryId={offer.categoryId} className="w-16" />
-        <RowText title={title} detail={[offer.optionLabel, lira(offer.price)].filter(Boolean).join(' · ')} strong />
-        <AppText variant="price">{lira(lineTotal(line))}</AppText>
-      </Pressable>
-      <View className="flex-row items-start justify-between">
-        <QuantityStepper title={title} qty={qty} stock={stock} onChange={(next) => putLine(lineOf(offer, next))} />
+      <View className="flex-row items-start">
+        <Pressable
+          role="link"
+          onPress={() => router.push(`/product/${offer.productId}?variant=${offer.variantId}`)}
+          className="flex-1 flex-row items-center gap-3 active:opacity-60"
+        >
+          <ProductPicture photo={offer.photo} categoryId={offer.categoryId} className="w-16" />
+          <RowText title={title} detail={[offer.optionLabel, lira(offer.price)].filter(Boolean).join(' · ')} strong />
+        </Pressable>
         <RemoveLine line={lineOf(offer, qty)} />
+      </View>
+      <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+        <QuantityStepper title={title} qty={qty} stock={stock} onChange={(next) => putLine(lineOf(offer, next))} />
+        <AppText variant="price" className="py-3">
+          {lira(lineTotal(line))}
+        </AppText>
       </View>
       {qty > stock && (
         <AppText variant="smallStrong" tone="alert" role="alert">
