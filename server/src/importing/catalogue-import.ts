@@ -6,10 +6,10 @@ import { changeFor, changesNothing, type Baseline, type Change, type Defaults } 
 import { checkLine, FaultyList, quoted, type Fault } from './faults';
 import type { ListedProduct } from './listed';
 import { ProductFinder } from './product-finder';
-import { lockOutOtherImports, readStored, refreshStatistics, writeChanges } from './queries';
+import { inImportTransaction, readStored, refreshStatistics, writeChanges } from './queries';
 
-/** Few enough rows that a transaction takes some 40 ms. */
-const BATCH_ROWS = 500;
+/** Few enough rows that a transaction takes some 50 ms. */
+const BATCH_ROWS = 1000;
 /** SQLite has one writer, and the server asks for its turn every millisecond. */
 const PAUSE_MS = 5;
 
@@ -97,13 +97,12 @@ export class CatalogueImport {
     const tally = emptyTally(await this.createStores());
     let done = 0;
     for (const batch of inBatches(this.pending)) {
-      await db.transaction().execute(async (trx) => {
-        await lockOutOtherImports(trx, engine);
+      await inImportTransaction(this.market, async (trx) => {
         await this.find(trx, batch);
         const changes = await this.changesFor(trx, batch, engine === 'postgres');
         this.refuseFaults('The catalogue changed meanwhile, and the import stopped part way. Run it again.');
         for (const change of changes) count(tally, change);
-        await writeChanges(trx, changes, this.finder.storeIds, now());
+        await writeChanges({ db: trx, engine }, changes, this.finder.storeIds, now());
         for (const { listed, id } of changes) this.finder.claim(listed, id);
       });
       onProgress((done += batch.length), this.pending.length);
@@ -118,14 +117,12 @@ export class CatalogueImport {
   }
 
   private async createStores(): Promise<string[]> {
-    const { db, engine, now } = this.market;
     const created: string[] = [];
     for (const name of this.missingStores) {
-      await db.transaction().execute(async (trx) => {
-        await lockOutOtherImports(trx, engine);
+      await inImportTransaction(this.market, async (trx) => {
         const existing = await findStoreByName(trx, name);
         if (!existing) created.push(name);
-        const store = existing ?? (await insertStore(trx, { name, status: 'active', createdAt: now() }));
+        const store = existing ?? (await insertStore(trx, { name, status: 'active', createdAt: this.market.now() }));
         this.finder.storeIds.set(name, store.id);
       });
     }

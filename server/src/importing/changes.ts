@@ -1,6 +1,5 @@
 import type { CategoryId } from '@toptan/contract/categories';
 import { DEFAULT_DISPATCH_DAYS, MAX_VARIANTS } from '@toptan/contract/listing';
-import { nameKey } from '@toptan/contract/text';
 import type { Selectable } from 'kysely';
 import type { ProductsTable, VariantsTable } from '../catalogue/tables';
 import { BadLine } from './faults';
@@ -10,7 +9,6 @@ export const PRODUCT_COLUMNS = [
   'categoryId',
   'sku',
   'title',
-  'titleKey',
   'brand',
   'description',
   'photos',
@@ -85,7 +83,6 @@ function productValues(listed: ListedProduct, stored: StoredProduct | undefined,
     categoryId,
     sku: stored?.sku ?? listed.sku ?? null,
     title,
-    titleKey: title === stored?.title ? stored.titleKey : nameKey(title),
     brand: listed.brand ?? (stored?.brand || (listed.inferredBrand ?? '')),
     description: listed.description ?? stored?.description ?? '',
     photos: listed.photos ? JSON.stringify(listed.photos) : (stored?.photos ?? '[]'),

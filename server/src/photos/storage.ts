@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs';
 import { rename, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { photoPath, thumbnailPath } from '@toptan/contract/catalogue';
-import { renderPhoto } from './render';
 
 export interface PhotoStorage {
   /** Stores a picture with its thumbnail and returns its name. The same bytes always get the same name. */
@@ -22,6 +21,8 @@ export const photoFolder = (folder: string): PhotoStorage => ({
     const name = createHash('sha256').update(original).digest('hex').slice(0, 24);
     const photoFile = join(folder, basename(photoPath(name)));
     if (existsSync(photoFile)) return name;
+    // Loaded here, since most commands store no photo and start sooner without sharp.
+    const { renderPhoto } = await import('./render');
     const { photo, thumbnail } = await renderPhoto(original);
     await writeWhole(join(folder, basename(thumbnailPath(name))), thumbnail);
     await writeWhole(photoFile, photo);

@@ -5,7 +5,7 @@ import { BadLine, checkLine, FaultyList, type Fault } from '../faults';
 import type { ListedRow } from '../listed';
 import { findHeader, type ChosenHeadings, type Header } from './columns';
 import { decimalMarkOf, type DecimalMark } from './numbers';
-import { readRow } from './row';
+import { rowReader } from './row';
 import { isBlank, MAX_COLUMNS, MAX_FILE_BYTES, type Sheet, type SheetRow } from './sheet';
 import { readTextFile } from './text-file';
 import { readWorkbook } from './workbook';
@@ -72,12 +72,13 @@ export async function readPriceList(file: string, options: ReadingOptions): Prom
   const body = filled.filter((row) => row.line > header.line);
   const decimalMark = options.decimal ?? decimalMarkOf(body.map((row) => row.cells[header.places.price ?? -1]));
 
+  const readRow = rowReader(header, decimalMark);
   const list: PriceList = { rows: [], faults: [], ignoredColumns: header.ignored, skippedLines: [] };
   for (const row of body) {
     checkLine(list.faults, row.line, () => {
       if (separator) refuseShiftedCells(row, header, separator);
       if (isNote(row, header)) list.skippedLines.push(row.line);
-      else list.rows.push(readRow(row, header, decimalMark));
+      else list.rows.push(readRow(row));
     });
   }
   if (list.rows.length + list.faults.length === 0) throw new Error('The list has a header but no products.');

@@ -6,13 +6,13 @@ import type { ListedRow } from '../listed';
 import { CATEGORY_CHOICES, categoryNamed } from './category-names';
 import type { Column, Header } from './columns';
 import { readCount, readPrice, type DecimalMark } from './numbers';
-import { isBlank, type SheetRow } from './sheet';
+import { isBlank, type Cell, type SheetRow } from './sheet';
 
 const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|YOK|BAŞV!|DEĞER!|AD\?|SAYI(\/0)?!|BOŞ!|ERROR.*|#{2,})$/;
 /** Turkish letters that some program has read in the wrong encoding and saved again. */
 const GARBLED = /\uFFFD|Ã[§¶¼‡–œ]|Ä[±°Ÿž]|Å[Ÿž]|[a-z][ýþð][a-z]/;
-const CONTROL = /(?![\t\r\n])\p{Cc}/u;
+const CONTROL = /[^\P{Cc}\t\r\n]/u;
 const MAX_CELL_LENGTH = 5000;
 const NOTHING = /^([-–—]+|n\/a|null)$/i;
 /** A spreadsheet keeps a code as text with a leading apostrophe, or as the formula ="0123". */
@@ -20,9 +20,10 @@ const KEPT_AS_TEXT = /^'(\d.*)|^="(.*)"$/;
 const EXPONENT = /^\d([.,]\d+)?E\+\d+$|^\d[.,]\d+E\d\d$/i;
 const LIRA = /^(TL|TRY|TRL|₺|Türk Lirası)$/i;
 
-/** A cell that has something to say, as text or as a workbook's number. */
-function valueOf(column: Column, { cells }: SheetRow, { places }: Header): string | number | undefined {
-  const cell = cells[places[column] ?? -1];
+/** What a cell has to say, as text or as a workbook's number. */
+type Value = string | number | undefined;
+
+function valueOf(column: Column, cell: Cell | undefined): Value {
   if (typeof cell === 'number') return cell;
   if (isBlank(cell)) return undefined;
   if (cell instanceof Date)
@@ -37,7 +38,7 @@ function valueOf(column: Column, { cells }: SheetRow, { places }: Header): strin
   return text === '' || NOTHING.test(text) ? undefined : text;
 }
 
-function checked<Value>(name: string, rule: z.ZodType<Value>, value: Value | undefined): Value | undefined {
+function checked<Field>(name: string, rule: z.ZodType<Field>, value: Field | undefined): Field | undefined {
   if (value === undefined) return undefined;
   const result = rule.safeParse(value);
   if (result.success) return result.data;
@@ -47,7 +48,7 @@ function checked<Value>(name: string, rule: z.ZodType<Value>, value: Value | und
   throw new BadLine(`the ${name} is above ${name === 'price' ? Number(issue.maximum) / 100 : issue.maximum}`);
 }
 
-function readCode(name: string, cell: string | number | undefined): string | undefined {
+function readCode(name: string, cell: Value): string | undefined {
   if (cell === undefined) return undefined;
   const code = String(cell).replace(KEPT_AS_TEXT, '$1$2');
   // A spreadsheet keeps 15 digits of a number, and puts zeros for the rest.
@@ -70,39 +71,69 @@ function readCategory(name: string | undefined): CategoryId | undefined {
   throw new BadLine(`the category ${quoted(name)} is none of ${CATEGORY_CHOICES}`);
 }
 
-/** Reads and checks one row. What the row leaves empty is undefined. */
-export function readRow(row: SheetRow, header: Header, decimalMark?: DecimalMark): ListedRow {
-  const value = (column: Column): string | number | undefined => valueOf(column, row, header);
-  const text = (column: Column): string | undefined => value(column)?.toString();
-  const oneLine = (column: Column): string | undefined => text(column)?.replace(/ ?[\r\n\t]\s*/g, ' ');
-  const count = (column: Column, rule: z.ZodType<number>): number | undefined => {
-    const cell = value(column);
-    return cell === undefined ? undefined : checked(column, rule, readCount(column, cell, decimalMark));
+const oneLine = (value: Value): string | undefined => value?.toString().replace(/ ?[\r\n\t]\s*/g, ' ');
+
+const photoNames = (value: Value): string[] | undefined =>
+  value
+    ?.toString()
+    .split(/[|;\r\n]|(?<=\.[a-z]{3,4}),/i)
+    .map((name) => name.trim())
+    .filter(Boolean);
+
+/** Makes the function that reads and checks a row under this header. What a row leaves empty is undefined. */
+export function rowReader({ places }: Header, decimalMark?: DecimalMark): (row: SheetRow) => ListedRow {
+  const value = (column: Column, cells: Cell[]): Value => {
+    const place = places[column];
+    return place === undefined ? undefined : valueOf(column, cells[place]);
   };
+  /** For a column whose few values repeat down the list: each is read once. */
+  function repeating<Result>(column: Column, read: (value: Value) => Result): (cells: Cell[]) => Result | undefined {
+    const place = places[column];
+    const known = new Map<Cell | undefined, Result>();
+    return (cells) => {
+      if (place === undefined) return undefined;
+      if (!known.has(cells[place])) known.set(cells[place], read(value(column, cells)));
+      return known.get(cells[place]);
+    };
+  }
+  const count = (column: Column, rule: z.ZodType<number>): ((cells: Cell[]) => number | undefined) =>
+    repeating(column, (cell) =>
+      cell === undefined ? cell : checked(column, rule, readCount(column, cell, decimalMark)),
+    );
 
-  const [price, currency] = [value('price'), text('currency')];
-  if (price === undefined) throw new BadLine('the price is empty');
-  if (currency && !LIRA.test(currency)) throw new BadLine(`the price is in ${quoted(currency)}, not in lira`);
-  const kurus = readPrice(price, decimalMark);
-  checked('price', listingFields.price, kurus);
-  const option = [oneLine('option'), oneLine('colour'), oneLine('size')].filter(Boolean).join(' / ');
+  const storeIn = repeating('store', (name) => checked('store', storeName, oneLine(name)));
+  const brandIn = repeating('brand', (name) => checked('brand', listingFields.brand, oneLine(name)));
+  const categoryIn = repeating('category', (name) => readCategory(name?.toString()));
+  const optionParts = [repeating('option', oneLine), repeating('colour', oneLine), repeating('size', oneLine)];
+  const stockIn = count('stock', listingFields.stock);
+  const dispatchDaysIn = count('dispatch_days', listingFields.dispatchDays);
 
-  return {
-    line: row.line,
-    store: checked('store', storeName, oneLine('store')),
-    sku: checked('sku', listingFields.sku, readCode('sku', value('sku'))),
-    title: checked('title', listingFields.title, oneLine('title')),
-    brand: checked('brand', listingFields.brand, oneLine('brand')),
-    categoryId: readCategory(text('category')),
-    description: checked('description', listingFields.description, text('description')?.replace(/\r\n?/g, '\n')),
-    dispatchDays: count('dispatch_days', listingFields.dispatchDays),
-    photos: text('photos')
-      ?.split(/[|;\r\n]|(?<=\.[a-z]{3,4}),/i)
-      .map((name) => name.trim())
-      .filter(Boolean),
-    optionLabel: checked('option', listingFields.optionLabel, option || undefined),
-    price: kurus,
-    stock: count('stock', listingFields.stock),
-    barcode: checked('barcode', listingFields.barcode, plainBarcode(readCode('barcode', value('barcode')))),
+  return ({ line, cells }) => {
+    const [price, currency] = [value('price', cells), value('currency', cells)?.toString()];
+    if (price === undefined) throw new BadLine('the price is empty');
+    if (currency && !LIRA.test(currency)) throw new BadLine(`the price is in ${quoted(currency)}, not in lira`);
+    const kurus = readPrice(price, decimalMark);
+    checked('price', listingFields.price, kurus);
+    const option = optionParts
+      .map((partIn) => partIn(cells))
+      .filter(Boolean)
+      .join(' / ');
+    const description = value('description', cells)?.toString().replace(/\r\n?/g, '\n');
+
+    return {
+      line,
+      store: storeIn(cells),
+      sku: checked('sku', listingFields.sku, readCode('sku', value('sku', cells))),
+      title: checked('title', listingFields.title, oneLine(value('title', cells))),
+      brand: brandIn(cells),
+      categoryId: categoryIn(cells),
+      description: checked('description', listingFields.description, description),
+      dispatchDays: dispatchDaysIn(cells),
+      photos: photoNames(value('photos', cells)),
+      optionLabel: checked('option', listingFields.optionLabel, option || undefined),
+      price: kurus,
+      stock: stockIn(cells),
+      barcode: checked('barcode', listingFields.barcode, plainBarcode(readCode('barcode', value('barcode', cells)))),
+    };
   };
 }
