@@ -1,8 +1,7 @@
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import { defineRoute } from '@toptan/contract/route';
 import { done } from '@toptan/contract/wire';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from '../accounts/routes';
 import { cartRoutes } from '../cart/routes';
 import { catalogueRoutes } from '../catalogue/routes';
@@ -21,8 +20,18 @@ import { describeRoutes } from './openapi';
 import { limitWrites } from './rate-limits';
 import { logRequests } from './request-log';
 import { addSecurityHeaders } from './security-headers';
+import { serializerCompiler } from './serializer';
+import { compiledValidator } from './validator';
 
 const MAX_BODY_BYTES = 256 * 1024;
+
+/** Sized for answers of a few kilobytes, for which setting up a stream or a large window costs more than the work. */
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  globalDecompression: false,
+  syncThreshold: 64 * 1024,
+  zlibOptions: { level: 2, windowBits: 13, memLevel: 5, chunkSize: 2048 },
+};
 
 const healthRoute = defineRoute({
   method: 'GET',
@@ -67,16 +76,16 @@ export async function buildApp(market: Marketplace): Promise<FastifyInstance> {
     requestTimeout: 120_000,
     frameworkErrors: answerError,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compiledValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
-  logRequests(app);
+  logRequests(app, market);
   addSecurityHeaders(app);
   await describeRoutes(app);
 
   await app.register(
     async (api) => {
-      await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+      await api.register(compress, COMPRESSION);
       limitWrites(api, market);
       guardAccess(api, market.db);
       for (const routes of FEATURES) await api.register(async (scope) => routes(scope, market));
