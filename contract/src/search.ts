@@ -38,10 +38,9 @@ const searchFields = z.object({
 });
 
 /** The parameters of `GET /products`, and of the app's `/search` screen. */
-export const searchQuery = searchFields.refine(({ minPrice = 0, maxPrice = Infinity }) => minPrice <= maxPrice, {
+export const searchQuery = searchFields.refine(({ minPrice = 0, maxPrice = Infinity }) => !(minPrice > maxPrice), {
   path: ['minPrice'],
   message: 'Must not be above maxPrice',
-  when: ({ issues }) => issues.length === 0,
 });
 export type SearchQuery = z.output<typeof searchQuery>;
 

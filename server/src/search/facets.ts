@@ -2,10 +2,12 @@ import { CATEGORY_IDS } from '@toptan/contract/categories';
 import type { BrandCount, FilterChoices } from '@toptan/contract/search';
 import { compareNames, nameKey } from '@toptan/contract/text';
 import { tally, type Filters, type Tally } from './counting';
+import { NO_BRAND } from './index/brands';
 import { IN_STOCK, OFFER_SIZE, PRICE, type SearchIndex } from './index/search-index';
-import { placesRanked } from './selection';
+import { Leaders } from './leaders';
 
 const BRANDS_IN_SHEET = 50;
+/** Below 32: bands are bits of one integer. */
 const MAX_BANDS = 24;
 
 export const categoryCounts = ({ categories }: Tally): FilterChoices['categories'] =>
@@ -13,46 +15,44 @@ export const categoryCounts = ({ categories }: Tally): FilterChoices['categories
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);
 
-/** The ids of the brands that have a matching product, from Z to A: a selection is quickest if later places win ties. */
-export function matchingBrands({ brands }: SearchIndex, { brands: counts }: Tally): number[] {
-  const ids = brands.alphabetical();
-  const matching: number[] = [];
-  for (let place = ids.length - 1; place >= 0; place--) if (counts[ids[place]!]! > 0) matching.push(ids[place]!);
-  return matching;
-}
-
 /** The `limit` of the brands `ids` with the most products, then the ticked ones that aren't among them. */
 export function brandCounts(
   { brands }: SearchIndex,
   { brands: counts }: Tally,
-  ids: number[],
+  ids: Uint32Array,
   limit: number,
   ticked: string[] = [],
 ): BrandCount[] {
-  const keys = new Float64Array(ids.length);
-  for (let place = 0; place < ids.length; place++) keys[place] = -counts[ids[place]!]!;
-  const leading = placesRanked({ keys, tieBreak: (a, b) => b - a }, 0, limit).map((place) => brands.all[ids[place]!]!);
-  const listed = new Map(leading.map(({ key, name, id }) => [key, { name, count: counts[id]! }]));
+  const leaders = new Leaders(limit, brands.precedence());
+  for (let place = 0; place < ids.length; place++) {
+    const id = ids[place]!;
+    if (id !== NO_BRAND && -counts[id]! <= leaders.bar) leaders.offer(id, -counts[id]!);
+  }
+  const leading = leaders.ranked().map((id) => brands.all[id]!);
+  const listed = leading.map(({ name, id }) => ({ name, count: counts[id]! }));
+  const keys = ['', ...leading.map(({ key }) => key)];
   for (const name of ticked) {
     const [key, brand] = [nameKey(name), brands.named(name)];
-    if (key === '' || listed.has(key)) continue;
-    listed.set(key, brand?.products ? { name: brand.name, count: counts[brand.id]! } : { name: name.trim(), count: 0 });
+    if (keys.includes(key)) continue;
+    keys.push(key);
+    listed.push(brand?.products ? { name: brand.name, count: counts[brand.id]! } : { name: name.trim(), count: 0 });
   }
-  return [...listed.values()];
+  return listed;
 }
 
 function storeCounts(index: SearchIndex, hits: Uint32Array, ticked: number | undefined): FilterChoices['stores'] {
-  const counts = new Map<number, { count: number }>();
-  for (const slot of hits) {
-    const store = counts.get(index.columns.storeIds[slot]!);
-    if (store) store.count++;
-    else counts.set(index.columns.storeIds[slot]!, { count: 1 });
+  const { storeIds } = index.columns;
+  const counts: number[] = [];
+  for (let place = 0; place < hits.length; place++) {
+    const id = storeIds[hits[place]!]!;
+    counts[id] = (counts[id] ?? 0) + 1;
   }
   // Only a store that buyers can see is named.
-  const isOpen = (id: number): boolean => index.visible.slots.some((slot) => index.columns.storeIds[slot] === id);
-  if (ticked !== undefined && !counts.has(ticked) && isOpen(ticked)) counts.set(ticked, { count: 0 });
-  return [...counts]
-    .map(([id, { count }]) => ({ id, name: index.storeNames.get(id) ?? '', count }))
+  if (ticked !== undefined && !counts[ticked] && index.visible.slots.some((slot) => storeIds[slot] === ticked)) {
+    counts[ticked] = 0;
+  }
+  return Object.entries(counts)
+    .map(([id, count]) => ({ id: Number(id), name: index.storeNameOf(Number(id)), count }))
     .sort((a, b) => b.count - a.count || compareNames(a.name, b.name));
 }
 
@@ -66,23 +66,32 @@ function bandEdges(min: number, max: number): number[] {
   return [...edges, max];
 }
 
+/** The place of the last edge, the closing one aside, that isn't above the price. */
+function bandOf(edges: number[], price: number): number {
+  let band = 0;
+  for (let step = 16; step > 0; step >>= 1) {
+    if (band + step < edges.length - 1 && edges[band + step]! <= price) band += step;
+  }
+  return band;
+}
+
 /** A product counts in each band in which it has a variant, as it would if that band were the price filter. */
 function histogram(index: SearchIndex, { hits, price }: Tally, inStock = false): FilterChoices['histogram'] {
   if (!price) return [];
   const edges = bandEdges(price.min, price.max);
-  const bands = edges.slice(1).map((to, band) => ({ from: edges[band]!, to, count: 0 }));
+  const counts = edges.slice(1).map(() => 0);
   const { values, starts, ends } = index.offers;
-  for (const slot of hits) {
+  for (let place = 0; place < hits.length; place++) {
+    const slot = hits[place]!;
     let counted = 0;
     for (let offer = starts[slot]!; offer < ends[slot]!; offer += OFFER_SIZE) {
       if (inStock && values[offer + IN_STOCK] === 0) break;
-      let band = 0;
-      while (band < bands.length - 1 && values[offer + PRICE]! >= edges[band + 1]!) band++;
-      if (!(counted & (1 << band))) bands[band]!.count++;
+      const band = bandOf(edges, values[offer + PRICE]!);
+      if (!(counted & (1 << band))) counts[band]!++;
       counted |= 1 << band;
     }
   }
-  return bands;
+  return counts.map((count, band) => ({ from: edges[band]!, to: edges[band + 1]!, count }));
 }
 
 /** Everything the filter sheet shows. `brandText` narrows the brands to those whose name holds it. */
@@ -94,9 +103,10 @@ export function filterChoicesOf(
 ): FilterChoices {
   const counts = tally(index, matches, filters);
   const sought = nameKey(brandText);
-  const brands = matchingBrands(index, counts).filter((id) => index.brands.all[id]!.key.includes(sought));
+  const brands = counts.brandIds.filter((id) => id !== NO_BRAND && index.brands.all[id]!.key.includes(sought));
   const inAnyStore = filters.storeId === undefined ? counts : tally(index, matches, { ...filters, storeId: undefined });
-  const atAnyPrice = tally(index, matches, { ...filters, minPrice: undefined, maxPrice: undefined });
+  const priced = filters.minPrice !== undefined || filters.maxPrice !== undefined;
+  const atAnyPrice = priced ? tally(index, matches, { ...filters, minPrice: undefined, maxPrice: undefined }) : counts;
   // The brand that was typed in full must not be crowded out by bigger ones that hold its name.
   const typedInFull = brands.some((id) => index.brands.all[id]!.key === sought) ? [brandText] : [];
   return {

@@ -3,7 +3,7 @@ import type { Field } from './index/field';
 import type { SearchIndex } from './index/search-index';
 import type { ExpandedQuery, ExpandedTerm } from './query/expand';
 import { phraseEnd, type Reading } from './query/reading';
-import { scratchSlots } from './scratch';
+import { slotsIn } from './scratch';
 
 // The bitmaps made here live in WebAssembly memory: call these functions inside `withScratch`.
 
@@ -34,7 +34,8 @@ type Slots = RoaringBitmap32;
 function matchReading(field: Field, { steps }: Reading, within: Slots | undefined, atStart = false): Slots {
   let candidates = within;
   for (const step of steps.slice(0, NARROWING_STEPS)) {
-    if (step.need === 'required' && !candidates?.isEmpty) candidates = field.having(step.words, candidates);
+    if (step.need !== 'required' || candidates?.isEmpty) continue;
+    candidates = step.prefix ? field.havingPrefix(step.prefix, candidates) : field.having(step.words, candidates);
   }
   if (candidates!.isEmpty) return new RoaringBitmap32();
   if (steps.length === 1 && !atStart) return candidates!;
@@ -46,17 +47,27 @@ function matchReading(field: Field, { steps }: Reading, within: Slots | undefine
     }
     return false;
   };
-  return new RoaringBitmap32(candidates!.toUint32Array().filter(hasPhrase));
+  return new RoaringBitmap32(slotsIn(candidates!).filter(hasPhrase));
+}
+
+/** The products, among `within`, whose field has any of the readings. */
+function matchAny(field: Field, readings: Reading[], within: Slots | undefined): Slots {
+  const words: number[] = [];
+  const phrases: Reading[] = [];
+  for (const reading of readings) {
+    const first = reading.steps[0]!;
+    if (reading.steps.length > 1 || first.prefix) phrases.push(reading);
+    else words.push(...first.words);
+  }
+  const found = field.having(words, within);
+  for (const reading of phrases) found.orInPlace(matchReading(field, reading, within));
+  return found;
 }
 
 export function matchTerm(index: SearchIndex, term: ExpandedTerm, reach: Reach, within?: Slots): Slots {
-  const found = new RoaringBitmap32();
-  for (const reading of term.readings) {
-    const sure = reading.departure !== 'unfinished' || reach.everything;
-    if (sure || (reach.unfinishedWords && !term.hasNumber)) found.orInPlace(matchReading(index.names, reading, within));
-    if (sure && reach.details) found.orInPlace(matchReading(index.details, reading, within));
-  }
-  return found;
+  const sure = reach.everything ? term.readings : term.readings.filter(({ departure }) => departure !== 'unfinished');
+  const found = matchAny(index.names, reach.unfinishedWords && !term.hasNumber ? term.readings : sure, within);
+  return reach.details ? found.orInPlace(matchAny(index.details, sure, within)) : found;
 }
 
 /** The products that satisfy all the terms; undefined, meaning every product, if none is required. */
@@ -91,7 +102,7 @@ export function matchQuery(index: SearchIndex, query: ExpandedQuery, reaches: Re
     for (const opening of reach.unfinishedWords ? query.openings : []) {
       found.orInPlace(matchReading(index.names, opening, undefined, true));
     }
-    return found.toUint32Array(scratchSlots(found.size));
+    return slotsIn(found);
   }
   return new Uint32Array(0);
 }

@@ -1,17 +1,17 @@
 import type { FilterChoices, SearchPage, SearchQuery } from '@toptan/contract/search';
 import { PAGE_SIZE } from '@toptan/contract/wire';
 import type { BarcodeBearer } from './barcodes';
-import { offerFinder, tally, type Filters } from './counting';
-import { brandCounts, categoryCounts, filterChoicesOf, matchingBrands } from './facets';
+import { anyOfferWillDo, offerFinder, tally, type Filters } from './counting';
+import { brandCounts, categoryCounts, filterChoicesOf } from './facets';
 import type { SearchIndex } from './index/search-index';
 import { matchQuery, REACHES, type Reach } from './matching';
 import { expand } from './query/expand';
-import { placesRanked } from './selection';
-import { orderOf } from './sorting';
+import { withScratch } from './scratch';
+import { serializePage } from './serializer';
+import { slotsRanked } from './sorting';
 import { suggestSpelling } from './typos';
 import { understand, type Understanding } from './understanding';
 import { filterToDrop, wordToDrop } from './way-out';
-import { withScratch } from './scratch';
 
 const BRANDS_WITH_PAGE = 20;
 
@@ -24,7 +24,10 @@ interface Found extends Understanding {
 function find(index: SearchIndex, request: SearchQuery, bearers: BarcodeBearer[]): Found {
   const reaches = (request.sort ?? 'relevance') === 'relevance' ? REACHES.ranked : REACHES.sorted;
   const scanned = new Set(bearers.flatMap(({ productId }) => index.slotOf(productId) ?? []));
-  if (scanned.size === 0) return { ...understand(index, request.q ?? '', reaches), filters: request, reaches };
+  if (scanned.size === 0) {
+    const { query, matches, corrected } = understand(index, request.q ?? '', reaches);
+    return { query, matches, corrected, filters: request, reaches };
+  }
   const filters = { ...request, variantIds: new Set(bearers.map(({ variantId }) => variantId)) };
   return { query: expand(index, ''), matches: Uint32Array.from(scanned), corrected: false, filters, reaches };
 }
@@ -35,30 +38,28 @@ function wayOutOf(index: SearchIndex, { query, matches, filters, reaches }: Foun
   return filterToDrop(index, matches, filters) ?? wordToDrop(query, totalOf);
 }
 
-/** One page of products, with the total and the counts. */
-export const searchProducts = (index: SearchIndex, request: SearchQuery, bearers: BarcodeBearer[]): SearchPage =>
+/** One page of products, with the total and the counts, as JSON. */
+export const searchProducts = (index: SearchIndex, request: SearchQuery, bearers: BarcodeBearer[]): Buffer =>
   withScratch(() => {
     const { page = 1, sort = 'relevance' } = request;
     const found = find(index, request, bearers);
     const { query, matches, filters, corrected } = found;
     const counts = tally(index, matches, filters);
     const { hits } = counts;
-    const places = placesRanked(orderOf(index, found, hits, sort), (page - 1) * PAGE_SIZE, page * PAGE_SIZE);
-    const offerOf = offerFinder(index, filters);
-    return {
-      items: places.map((place) => index.summaryOf(hits[place]!, offerOf(hits[place]!))),
+    const slots = slotsRanked(index, found, counts, sort, (page - 1) * PAGE_SIZE, page * PAGE_SIZE);
+    return serializePage(index, slots, anyOfferWillDo(filters) ? undefined : offerFinder(index, filters), {
       total: hits.length,
       page,
       pageSize: PAGE_SIZE,
       facets: {
-        brands: brandCounts(index, counts, matchingBrands(index, counts), BRANDS_WITH_PAGE, filters.brand),
+        brands: brandCounts(index, counts, counts.brandIds, BRANDS_WITH_PAGE, filters.brand),
         categories: categoryCounts(counts),
         price: counts.price,
       },
       correctedQuery: corrected ? query.text : null,
       suggestedQuery: corrected || matches.length === 0 ? null : suggestSpelling(index, query, matches.length),
       wayOut: hits.length === 0 ? wayOutOf(index, found) : null,
-    };
+    });
   });
 
 export const searchFilterChoices = (

@@ -1,43 +1,47 @@
 import type { SortOrder } from '@toptan/contract/search';
-import { anyOfferWillDo, offerFinder, type Filters } from './counting';
-import { PRICE, type SearchIndex } from './index/search-index';
-import { byRelevance } from './ranking/relevance';
-import type { Order } from './selection';
+import { anyOfferWillDo, offerFinder, type Filters, type Tally } from './counting';
+import { IN_STOCK, PRICE, type SearchIndex } from './index/search-index';
+import { Leaders } from './leaders';
+import { COST } from './ranking/costs';
+import { offerByRelevance } from './ranking/relevance';
 import type { Understanding } from './understanding';
-import { scratchKeys } from './scratch';
 
-function byPrice(
-  index: SearchIndex,
-  hits: Uint32Array,
-  sign: number,
-  offerOf?: (slot: number) => number,
-): Float64Array {
-  const keys = scratchKeys(hits.length);
-  const { shownPrices } = index.columns;
-  for (let place = 0; place < hits.length; place++) {
-    const slot = hits[place]!;
-    keys[place] = sign * (offerOf ? index.offers.values[offerOf(slot) + PRICE]! : shownPrices[slot]!);
-  }
-  return keys;
+/** Makes the function that gives a hit's key under a sort, where a filter has a say in which variant is shown. */
+function filteredKey(index: SearchIndex, filters: Filters, sort: SortOrder): ((slot: number) => number) | undefined {
+  if (sort === 'newest' || anyOfferWillDo(filters)) return undefined;
+  const { values } = index.offers;
+  const { inStock } = index.columns;
+  const { column, sign } = index.columns.keysOf(sort);
+  const offerOf = offerFinder(index, filters);
+  return sort === 'relevance'
+    ? (slot) => column[slot]! + COST.soldOut * (inStock[slot]! - values[offerOf(slot) + IN_STOCK]!)
+    : (slot) => sign * values[offerOf(slot) + PRICE]!;
 }
 
-function byAge({ columns: { createdAt } }: SearchIndex, hits: Uint32Array): Float64Array {
-  const keys = scratchKeys(hits.length);
-  for (let place = 0; place < hits.length; place++) keys[place] = -createdAt[hits[place]!]!;
-  return keys;
-}
-
-/** The order of the hits. Every sort ends with the higher product id first. */
-export function orderOf(
+/** The hits from rank `from` up to rank `to`. Every sort ends with the higher product id first. */
+export function slotsRanked(
   index: SearchIndex,
   found: Understanding & { filters: Filters },
-  hits: Uint32Array,
+  { hits, shelves }: Tally,
   sort: SortOrder,
-): Order {
-  const { productIds } = index.columns;
-  const tieBreak = (a: number, b: number): number => productIds[hits[b]!]! - productIds[hits[a]!]!;
-  const offerOf = anyOfferWillDo(found.filters) ? undefined : offerFinder(index, found.filters);
-  if (sort === 'relevance') return { ...byRelevance(index, found, hits, offerOf), tieBreak };
-  if (sort === 'newest') return { keys: byAge(index, hits), tieBreak };
-  return { keys: byPrice(index, hits, sort === 'price_asc' ? 1 : -1, offerOf), tieBreak };
+  from: number,
+  to: number,
+): number[] {
+  if (from >= hits.length) return [];
+  if (shelves?.length === 1) return shelves[0]!.sortedBy(sort).slice(from, to);
+  const leaders = new Leaders(to, index.columns.productIds);
+  const keyOf = filteredKey(index, found.filters, sort);
+  if (sort === 'relevance' && found.query.terms.length > 0 && hits.length > 1) {
+    offerByRelevance(leaders, index, found, hits, keyOf);
+    return leaders.ranked(from);
+  }
+  const { column, sign } = index.columns.keysOf(sort);
+  const rivals = shelves ? Uint32Array.from(shelves.flatMap((shelf) => shelf.sortedBy(sort).slice(0, to))) : hits;
+  // From the end, where the newest products are: they win ties, so the bar is soon hard to pass.
+  for (let place = rivals.length - 1; place >= 0; place--) {
+    const slot = rivals[place]!;
+    const key = keyOf ? keyOf(slot) : sign * column[slot]!;
+    if (key <= leaders.bar) leaders.offer(slot, key);
+  }
+  return leaders.ranked(from);
 }

@@ -3,12 +3,12 @@ import { MAX_QUERY_LENGTH, type Suggestions } from '@toptan/contract/search';
 import { compareNames, nameKey } from '@toptan/contract/text';
 import { AFTER_BREAK, wordIdOf } from './index/field';
 import type { SearchIndex } from './index/search-index';
-import { commonSpelling, type Word } from './index/vocabulary';
+import type { Word } from './index/vocabulary';
 import { REACHES } from './matching';
 import type { ExpandedTerm } from './query/expand';
 import { spanOf } from './query/terms';
 import { Role, roleFinder } from './ranking/grammar';
-import { sampleOf } from './selection';
+import { sampleOf } from './sample';
 import { OPTIONAL_WORDS } from './text/tokens';
 import { understand } from './understanding';
 import { withScratch } from './scratch';
@@ -20,12 +20,9 @@ const SAMPLE_SIZE = 1500;
 /** The commonest ways in which the matching titles finish the last term, and go on for one word after it. */
 function commonEndings(index: SearchIndex, last: ExpandedTerm, matches: Uint32Array, typed: Set<string>): string[] {
   const { vocabulary, names } = index;
-  const roleOf = roleFinder(index);
-  const lastWords = last.readings.flatMap(({ steps }) => (steps.length === 1 ? steps[0]!.words : []));
+  const roleOf = roleFinder(vocabulary);
   const { key } = last.tokens[0]!;
-  const finishing = new Set(
-    lastWords.filter((word) => (last.unfinished ? word.key.startsWith(key) : word.key === key)),
-  );
+  const finishing = new Set(last.unfinished ? vocabulary.beginningWith(key) : vocabulary.withKeys([key]));
   const endings = new Map<string, { words: Word[]; count: number }>();
   const count = (...words: Word[]): void => {
     const ending = words.map((word) => word.key).join(' ');
@@ -33,7 +30,7 @@ function commonEndings(index: SearchIndex, last: ExpandedTerm, matches: Uint32Ar
   };
   for (const slot of sampleOf(index, matches, SAMPLE_SIZE)) {
     const tokens = names.tokens.get(slot);
-    const at = tokens.findIndex((token) => finishing.has(vocabulary.words[wordIdOf(token)]!));
+    const at = tokens.findIndex((token) => finishing.has(wordIdOf(token)));
     if (at < 0) continue;
     const [word, next] = [vocabulary.words[wordIdOf(tokens[at]!)]!, vocabulary.words[wordIdOf(tokens[at + 1]!)]!];
     if (last.unfinished) count(word);
@@ -43,7 +40,7 @@ function commonEndings(index: SearchIndex, last: ExpandedTerm, matches: Uint32Ar
   return [...endings]
     .sort(([a, ofA], [b, ofB]) => ofB.count - ofA.count || compareNames(a, b))
     .slice(0, MAX_COMPLETIONS)
-    .map(([, { words }]) => words.map((word) => commonSpelling(vocabulary.withKeys([word.key]))).join(' '));
+    .map(([, { words }]) => words.map((word) => vocabulary.commonSpelling(word.key)).join(' '));
 }
 
 function completionsOf(index: SearchIndex, text: string): string[] {
@@ -64,11 +61,14 @@ export function suggest(index: SearchIndex, text: string): Suggestions {
   const beginsWord = (key: string): boolean => key.startsWith(sought) || key.includes(` ${sought}`);
   return {
     completions: withScratch(() => completionsOf(index, text)),
-    brands: index.brands
-      .alphabetical()
-      .map((id) => index.brands.all[id]!)
+    brands: index.brands.all
       .filter((brand) => brand.products > 0 && beginsWord(brand.key))
-      .sort((a, b) => Number(b.key === sought) - Number(a.key === sought) || b.products - a.products)
+      .sort(
+        (a, b) =>
+          Number(b.key === sought) - Number(a.key === sought) ||
+          b.products - a.products ||
+          compareNames(a.name, b.name),
+      )
       .slice(0, MAX_BRANDS)
       .map(({ name, products }) => ({ name, count: products })),
     categories: CATEGORY_IDS.map((id, place) => ({ id, count: index.shelves[place]!.slots.length })).filter(

@@ -1,4 +1,3 @@
-import { commonSpelling, usesOf } from './index/vocabulary';
 import type { SearchIndex } from './index/search-index';
 import { matchTerm, matchTerms, WIDEST } from './matching';
 import type { RoaringBitmap32 } from 'roaring-wasm';
@@ -17,7 +16,7 @@ const MANY_TIMES = 5;
 
 interface Respelling {
   term: ExpandedTerm;
-  spelling: string;
+  key: string;
   found: RoaringBitmap32;
   likelihood: number;
 }
@@ -41,7 +40,7 @@ function respellings(
     const found = names.having(forms, within).orInPlace(details.having(forms, within));
     if (found.isEmpty) return [];
     const likelihood = odds * (names.having(words, within).size + found.size / 10);
-    return [{ term, spelling: commonSpelling(words), found, likelihood }];
+    return [{ term, key, found, likelihood }];
   });
 }
 
@@ -63,8 +62,8 @@ const inContext = (
   candidates.length === 0 ? [] : respellings(index, term, candidates, othersThan(index, query, term));
 
 /** Later terms first, so that the places of the earlier ones hold. */
-const rewritten = (text: string, changes: Respelling[]): string =>
-  changes.reduceRight((result, { term, spelling }) => withTermReplaced(result, term, spelling), text);
+const rewritten = ({ vocabulary }: SearchIndex, { text }: ExpandedQuery, changes: Respelling[]): string =>
+  changes.reduceRight((result, { term, key }) => withTermReplaced(result, term, vocabulary.commonSpelling(key)), text);
 
 /** For a query that finds nothing: the likeliest query, a slip or two away, that finds something. */
 export function correct(index: SearchIndex, query: ExpandedQuery): string | null {
@@ -74,7 +73,7 @@ export function correct(index: SearchIndex, query: ExpandedQuery): string | null
   if (unknown.length === 0) {
     // The slip made another real word, so any of them may be the wrong one.
     const best = likeliest(query.terms.flatMap((term) => inContext(index, query, term, nearTerm(index, term))));
-    return best ? rewritten(query.text, [best]) : null;
+    return best ? rewritten(index, query, [best]) : null;
   }
   const changes: Respelling[] = [];
   let within = othersThan(index, query, ...unknown);
@@ -86,14 +85,25 @@ export function correct(index: SearchIndex, query: ExpandedQuery): string | null
     changes.push(best);
     within = best.found;
   }
-  return rewritten(query.text, changes);
+  return rewritten(index, query, changes);
+}
+
+/** How often the catalogue uses the term as one word. Its finished forms are mostly among the unfinished ones too. */
+function usesOf({ vocabulary }: SearchIndex, { readings }: ExpandedTerm): number {
+  let [finished, unfinished] = [0, 0];
+  for (const { steps, departure } of readings) {
+    const uses = steps.length === 1 ? vocabulary.usesOf(steps[0]!.words) : 0;
+    if (departure === 'unfinished') unfinished += uses;
+    else finished += uses;
+  }
+  return Math.max(finished, unfinished);
 }
 
 /** For a query that finds a stray few products: a near spelling that finds many. */
 export function suggestSpelling(index: SearchIndex, query: ExpandedQuery, found: number): string | null {
   if (found > FEW || query.terms.length > MAX_HELPED_TERMS) return null;
   const candidates = query.terms.flatMap((term) => {
-    const uses = usesOf(term.readings.flatMap(({ steps }) => (steps.length === 1 ? steps[0]!.words : [])));
+    const uses = usesOf(index, term);
     const near = uses > 2 * FEW ? [] : nearTerm(index, term);
     return inContext(
       index,
@@ -103,5 +113,5 @@ export function suggestSpelling(index: SearchIndex, query: ExpandedQuery, found:
     );
   });
   const best = likeliest(candidates.filter((candidate) => candidate.found.size >= MANY_TIMES * found));
-  return best ? rewritten(query.text, [best]) : null;
+  return best ? rewritten(index, query, [best]) : null;
 }

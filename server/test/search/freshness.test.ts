@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { POSTGRES_URL } from '../support/database';
+import { addProduct } from '../support/seed';
 import { startServer } from '../support/server';
 import { copies, openShop, searcher } from './shop';
 
@@ -32,6 +33,17 @@ it("shows another process's raw SQL in the very next search", async () => {
     await sql.raw(statement).execute(second.db);
     expect((await search({ q: 'tava' })).items, statement).toMatchObject(items);
   }
+});
+
+it('finds a new product by the prefixes and endings that were searched before it came', async () => {
+  const titles = 'Kase Kaşık Kapak Kavanoz Kanca Kablo Kalem Kazak Kağıt Kayış Bardak'.split(' ');
+  const { server, store, search, rows } = await openShop(titles);
+  const totals = async () => [(await search({ q: 'ka' })).total, (await search({ q: 'bardak ' })).total];
+  expect(await totals()).toEqual([10, 1]);
+  await addProduct(server, store, { title: 'Kahve Bardağı' });
+  expect(await totals()).toEqual([11, 2]);
+  await server.db.updateTable('products').set({ title: 'Tabak' }).where('id', '=', rows[0].id).execute();
+  expect(await totals()).toEqual([10, 2]);
 });
 
 it('shows each of many concurrent writers their edit on both servers', async () => {

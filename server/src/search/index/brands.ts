@@ -18,7 +18,7 @@ export class Brands {
   readonly all: Brand[] = [];
   private readonly byKey = new Map<string, Brand>();
   private readonly bySpelling = new Map<string, Brand>();
-  private sorted: number[] | undefined;
+  private ranks: Int32Array | undefined;
 
   constructor() {
     this.intern('');
@@ -28,12 +28,12 @@ export class Brands {
     return this.byKey.get(nameKey(name));
   }
 
-  /** The ids of all but the empty brand. */
-  alphabetical(): number[] {
-    return (this.sorted ??= this.all
-      .slice(NO_BRAND + 1)
-      .sort((a, b) => compareNames(a.name, b.name))
-      .map((brand) => brand.id));
+  /** By id: a number that is higher the earlier a name comes in the alphabet. */
+  precedence(): Int32Array {
+    if (this.ranks?.length === this.all.length) return this.ranks;
+    const ranks = new Int32Array(this.all.length);
+    this.all.toSorted((a, b) => compareNames(b.name, a.name)).forEach(({ id }, rank) => (ranks[id] = rank));
+    return (this.ranks = ranks);
   }
 
   /** Records that one product more or fewer spells its brand so, and returns the brand's id. */
@@ -44,7 +44,7 @@ export class Brands {
     const [commonest] = [...brand.spellings].reduce((a, b) => ((b[1] - a[1] || compareNames(a[0], b[0])) > 0 ? b : a));
     if (commonest.trim() !== brand.name) {
       brand.name = commonest.trim();
-      this.sorted = undefined;
+      this.ranks = undefined;
     }
     return brand.id;
   }

@@ -1,7 +1,7 @@
-import { RoaringBitmap32 } from 'roaring-wasm';
+import { RoaringArenaAllocator, RoaringBitmap32 } from 'roaring-wasm';
 import { endsPhrase, tokenize } from '../text/tokens';
 import { IntLists } from './int-lists';
-import { NO_WORD, type Vocabulary, type Word } from './vocabulary';
+import { NO_WORD, type Vocabulary, type WordIds } from './vocabulary';
 
 // A stored token is its word's id, shifted to make room for two flags.
 /** Punctuation ends a phrase before this token. */
@@ -18,13 +18,15 @@ export const wordIdOf = (token: number): number => token >> FLAG_BITS;
 export class Field {
   readonly tokens = new IntLists();
   private readonly postings: (RoaringBitmap32 | undefined)[] = [];
+  /** The products that have a word which begins so, for the prefixes that many words share. Filled on demand. */
+  private readonly openings = new Map<string, RoaringBitmap32>();
 
   constructor(private readonly vocabulary: Vocabulary) {}
 
   /** The slots, among `within`, of the products that have any of the words. */
-  having(words: Word[], within?: RoaringBitmap32): RoaringBitmap32 {
+  having(words: WordIds, within?: RoaringBitmap32): RoaringBitmap32 {
     const postings: RoaringBitmap32[] = [];
-    for (const { id } of words) if (this.postings[id]) postings.push(this.postings[id]);
+    for (const id of words) if (this.postings[id]) postings.push(this.postings[id]);
     if (within && postings.length === 1) return RoaringBitmap32.and(postings[0]!, within);
     // orMany spreads its result over full-size blocks, which pays only for many postings.
     const slots =
@@ -35,23 +37,41 @@ export class Field {
     return slots;
   }
 
+  /** The slots, among `within`, of the products that have a word which begins with `prefix`. */
+  havingPrefix(prefix: string, within?: RoaringBitmap32): RoaringBitmap32 {
+    let slots = this.openings.get(prefix);
+    if (!slots) {
+      const words = this.vocabulary.beginningWith(prefix);
+      if (words.length <= FEW_POSTINGS) return this.having(words, within);
+      slots = this.having(words);
+      RoaringArenaAllocator.current?.escape(slots);
+      this.openings.set(prefix, slots);
+    }
+    return within ? RoaringBitmap32.and(slots, within) : slots.clone();
+  }
+
   /** Replaces a product's texts. */
   set(slot: number, texts: string[]): void {
-    const { words } = this.vocabulary;
-    for (const token of this.tokens.get(slot)) {
+    const [old, stored] = [this.tokens.get(slot), [] as number[]];
+    for (const text of texts) this.encode(text, stored);
+    if (old.length === stored.length && old.every((token, place) => token === stored[place])) return;
+    const { uses } = this.vocabulary;
+    for (const token of old) {
       if (token === NO_WORD) continue;
-      words[wordIdOf(token)]!.uses--;
+      uses[wordIdOf(token)]!--;
       this.postings[wordIdOf(token)]!.delete(slot);
     }
-    const stored: number[] = [];
-    for (const text of texts) this.encode(text, stored);
     for (const token of stored) {
       if (token === NO_WORD) continue;
-      words[wordIdOf(token)]!.uses++;
+      uses[wordIdOf(token)]!++;
       while (this.postings.length <= wordIdOf(token)) this.postings.push(undefined);
       (this.postings[wordIdOf(token)] ??= new RoaringBitmap32()).add(slot);
     }
     this.tokens.set(slot, stored);
+    this.vocabulary.version++;
+    if (this.openings.size === 0) return;
+    for (const slots of this.openings.values()) slots.dispose();
+    this.openings.clear();
   }
 
   /** Appends a text's tokens to `stored`, and NO_WORD after them. */

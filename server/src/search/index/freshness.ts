@@ -1,4 +1,5 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { sortOrder } from '@toptan/contract/search';
 import type { Marketplace } from '../../marketplace';
 import { Thesaurus } from '../query/thesaurus';
 import { listSynonyms } from '../synonyms';
@@ -47,7 +48,7 @@ export async function openLiveIndex(market: Marketplace): Promise<LiveIndex> {
     }
   }
   async function reloadStoreNames(): Promise<void> {
-    index.storeNames = await readStoreNames(db);
+    index.renameStores(await readStoreNames(db));
   }
   async function reloadSynonyms(): Promise<void> {
     index.thesaurus = new Thesaurus((await listSynonyms(db)).map((group) => group.phrases));
@@ -66,6 +67,7 @@ export async function openLiveIndex(market: Marketplace): Promise<LiveIndex> {
   let bookmark = await log.end();
   await reloadProducts(await readProductIds(db));
   await Promise.all([reloadStoreNames(), reloadSynonyms()]);
+  for (const shelf of index.shelves) for (const sort of sortOrder.options) shelf.sortedBy(sort);
 
   const current = sharedRuns(async () => {
     const unseen = await log.since(bookmark);

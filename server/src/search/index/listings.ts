@@ -18,13 +18,17 @@ const PRODUCT_COLUMNS = [
 
 type Unqualified<Column> = Column extends `products.${infer Name}` ? Name : Column;
 
-export type ListedVariant = Pick<Selectable<VariantsTable>, 'id' | 'optionLabel' | 'price' | 'stock'>;
+type ListedVariant = Pick<Selectable<VariantsTable>, 'id' | 'optionLabel' | 'price' | 'stock'>;
 
 /** What search knows of a product that buyers can see. It has at least one variant. */
 export interface Listing {
   product: Pick<Selectable<ProductsTable>, Unqualified<(typeof PRODUCT_COLUMNS)[number]>>;
+  /** The one to show comes first. */
   variants: ListedVariant[];
 }
+
+const preferredFirst = (a: ListedVariant, b: ListedVariant): number =>
+  Number(b.stock > 0) - Number(a.stock > 0) || a.price - b.price || a.id - b.id;
 
 /** The visible products among `ids`. */
 export async function readListings(db: Db, ids: number[]): Promise<Map<number, Listing>> {
@@ -45,13 +49,19 @@ export async function readListings(db: Db, ids: number[]): Promise<Map<number, L
   ]);
   const listings = new Map<number, Listing>(products.map((product) => [product.id, { product, variants: [] }]));
   for (const variant of variants) listings.get(variant.productId)?.variants.push(variant);
-  for (const [id, listing] of listings) if (listing.variants.length === 0) listings.delete(id);
+  for (const [id, listing] of listings) {
+    if (listing.variants.length === 0) listings.delete(id);
+    else listing.variants.sort(preferredFirst);
+  }
   return listings;
 }
 
-/** The ids of all products, or of those in the given stores. */
+/**
+ * The ids of all products, or of those in the given stores. A word's products mostly share a category, so an index
+ * that is filled in this order has them close together in memory.
+ */
 export async function readProductIds(db: Db, storeIds?: number[]): Promise<number[]> {
-  const all = db.selectFrom('products').select('id').orderBy('id');
+  const all = db.selectFrom('products').select('id').orderBy('categoryId').orderBy('id');
   const rows = await (storeIds ? all.where('storeId', 'in', storeIds) : all).execute();
   return rows.map((row) => row.id);
 }

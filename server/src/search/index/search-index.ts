@@ -3,11 +3,13 @@ import { CATEGORY_IDS, CATEGORY_NAMES } from '@toptan/contract/categories';
 import type { ProductSummary } from '@toptan/contract/search';
 import { photoNamesOf } from '../../catalogue/photo-names';
 import { Thesaurus } from '../query/thesaurus';
+import { COST } from '../ranking/costs';
 import { Brands } from './brands';
 import { Columns } from './columns';
 import { Field } from './field';
 import { IntLists } from './int-lists';
-import type { ListedVariant, Listing } from './listings';
+import type { Listing } from './listings';
+import { Shelf } from './shelf';
 import { SlotSet } from './slot-set';
 import { NO_WORD, Vocabulary } from './vocabulary';
 
@@ -23,10 +25,9 @@ interface Tile {
   brand: string;
   photo: string | undefined;
   rating: number | null;
+  /** The serializer's copy of the whole tile. */
+  encoded: string | undefined;
 }
-
-const preferredFirst = (a: ListedVariant, b: ListedVariant): number =>
-  Number(b.stock > 0) - Number(a.stock > 0) || a.price - b.price || a.id - b.id;
 
 /** From 0 to 1: a rating that few reviews back counts for little, and a photo counts for a star. */
 function appealOf({ starSum, ratingCount }: Listing['product'], hasPhoto: boolean): number {
@@ -44,20 +45,19 @@ export class SearchIndex {
   readonly brands = new Brands();
   /** Each product's variants: those in stock first, then the cheapest first. */
   readonly offers = new IntLists();
+  readonly columns = new Columns();
   readonly visible = new SlotSet();
   /** The visible products of each category, in the order of CATEGORY_IDS. */
-  readonly shelves = CATEGORY_IDS.map(() => new SlotSet());
+  readonly shelves = CATEGORY_IDS.map(() => new Shelf(this.columns));
   readonly tiles: (Tile | undefined)[] = [];
-  storeNames = new Map<number, string>();
   thesaurus = new Thesaurus([]);
 
-  readonly columns = new Columns();
-
   /** Counts the updates, so that what was worked out from the index can tell when it is stale. */
-  version = 0;
+  private version = 0;
 
   /** A product keeps its slot while it is hidden, so slots stay in the order in which products were first seen. */
   private readonly slotOfProduct = new Map<number, number>();
+  private storeNames = new Map<number, string>();
 
   slotOf(productId: number): number | undefined {
     const slot = this.slotOfProduct.get(productId);
@@ -78,7 +78,17 @@ export class SearchIndex {
     const shelf = listing && this.shelves[this.columns.categories[slot]!];
     if (shelf !== oldShelf) oldShelf?.put(slot, false);
     shelf?.put(slot, true);
-    this.version++;
+    this.columns.versions[slot] = ++this.version;
+    for (const touched of [oldShelf, shelf]) if (touched) touched.version = this.version;
+  }
+
+  storeNameOf(storeId: number): string {
+    return this.storeNames.get(storeId) ?? '';
+  }
+
+  renameStores(names: Map<number, string>): void {
+    this.storeNames = names;
+    for (const tile of this.tiles) if (tile) tile.encoded = undefined;
   }
 
   /** The product as a list shows it, with the offer that starts at `offer`. */
@@ -94,7 +104,7 @@ export class SearchIndex {
       price: values[offer + PRICE]!,
       photo: photo === undefined ? null : thumbnailPath(photo),
       storeId: this.columns.storeIds[slot]!,
-      storeName: this.storeNames.get(this.columns.storeIds[slot]!) ?? '',
+      storeName: this.storeNameOf(this.columns.storeIds[slot]!),
       rating,
       inStock: values[offer + IN_STOCK] === 1,
     };
@@ -111,11 +121,12 @@ export class SearchIndex {
   private fill(slot: number, { product, variants }: Listing): void {
     const { title, brand, categoryId, description } = product;
     const [photo] = photoNamesOf(product.photos);
-    this.tiles[slot] = { title, brand, photo, rating: meanRating(product.starSum, product.ratingCount) };
+    const rating = meanRating(product.starSum, product.ratingCount);
+    this.tiles[slot] = { title, brand, photo, rating, encoded: undefined };
     this.names.set(slot, [title, brand]);
     this.details.set(slot, [CATEGORY_NAMES[categoryId].tr, ...variants.map((v) => v.optionLabel), description]);
     const offers: number[] = [];
-    for (const { price, stock, id } of variants.sort(preferredFirst)) offers.push(price, Number(stock > 0), id);
+    for (const { price, stock, id } of variants) offers.push(price, Number(stock > 0), id);
     this.offers.set(slot, offers);
     const { columns } = this;
     const prices = variants.map((variant) => variant.price);
@@ -128,7 +139,8 @@ export class SearchIndex {
     columns.brandIds[slot] = this.brands.count(brand, 1);
     columns.categories[slot] = CATEGORY_IDS.indexOf(categoryId);
     columns.createdAt[slot] = product.createdAt;
-    columns.appeal[slot] = appealOf(product, photo !== undefined);
+    const appeal = appealOf(product, photo !== undefined);
+    columns.standings[slot] = COST.noAppeal * (1 - appeal) + COST.soldOut * (1 - offers[IN_STOCK]!);
   }
 
   private empty(slot: number): void {

@@ -12,17 +12,15 @@ export interface Word {
   key: string;
   isNumber: boolean;
   isUnit: boolean;
-  /** How often the visible products use it. A word that none uses any more is as good as unknown. */
-  uses: number;
 }
 
-function addTo<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
+export type WordIds = readonly number[];
+
+function addTo(lists: Map<string, number[]>, key: string, id: number): void {
   const list = lists.get(key);
-  if (list) list.push(item);
-  else lists.set(key, [item]);
+  if (list) list.push(id);
+  else lists.set(key, [id]);
 }
-
-const isUsed = (word: Word): boolean => word.uses > 0;
 
 /** The letters that a key has, as one bit for each. */
 export function letterSet(key: string): number {
@@ -39,13 +37,22 @@ interface KeysOfLength {
 /** The id that stands between a title and its brand, so that no phrase runs from one into the other. */
 export const NO_WORD = 0;
 
+/** Words are filed under their first letters, up to this many. Few words share more. */
+const OPENING_LENGTH = 5;
+const NONE: WordIds = [];
+
 /** Every word of the catalogue. */
 export class Vocabulary {
   /** By id. */
-  readonly words: Word[] = [{ id: NO_WORD, spelling: '', key: '', isNumber: false, isUnit: false, uses: 0 }];
+  readonly words: Word[] = [{ id: NO_WORD, spelling: '', key: '', isNumber: false, isUnit: false }];
+  /** By id: how often the visible products use a word. One that none uses any more is as good as unknown. */
+  readonly uses: number[] = [0];
+  /** Counts the changes to any product's words, so that what was worked out from them can tell when it is stale. */
+  version = 0;
+
   private readonly byToken = new Map<string, Word>();
-  private readonly byKey = new Map<string, Word[]>();
-  private readonly byOpening = new Map<string, Word[]>();
+  private readonly byKey = new Map<string, number[]>();
+  private readonly byOpening = new Map<string, number[]>();
   private readonly byLength: KeysOfLength[] = [];
   private marks = new Int32Array(0);
 
@@ -55,39 +62,43 @@ export class Vocabulary {
     if (word) return word;
     const spelling = spellingOf(token);
     const key = fold(spelling);
-    word = this.byKey.get(key)?.find((known) => known.spelling === spelling) ?? this.add(spelling, key);
+    const known = this.byKey.get(key)?.find((id) => this.words[id]!.spelling === spelling);
+    word = known === undefined ? this.add(spelling, key) : this.words[known]!;
     this.byToken.set(token, word);
     return word;
   }
 
   private add(spelling: string, key: string): Word {
     const id = this.words.length;
-    const word = { id, spelling, key, isNumber: isNumber(key), isUnit: unitNamed(key) !== undefined, uses: 0 };
+    const word = { id, spelling, key, isNumber: isNumber(key), isUnit: unitNamed(key) !== undefined };
     this.words.push(word);
+    this.uses.push(0);
     if (!word.isNumber && !this.byKey.has(key)) {
       const { keys, letterSets } = this.ofLength(key.length);
       keys.push(key);
       letterSets.push(letterSet(key));
     }
-    addTo(this.byKey, key, word);
-    for (const opening of new Set([key.slice(0, 1), key.slice(0, 2), key.slice(0, 3)]))
-      addTo(this.byOpening, opening, word);
+    addTo(this.byKey, key, id);
+    for (let end = Math.min(key.length, OPENING_LENGTH); end > 0; end--) addTo(this.byOpening, key.slice(0, end), id);
     return word;
   }
 
-  withKeys(keys: string[]): Word[] {
-    const found: Word[] = [];
-    for (const key of keys) for (const word of this.byKey.get(key) ?? []) if (isUsed(word)) found.push(word);
+  /** The words in use that have one of the keys. */
+  withKeys(keys: string[]): WordIds {
+    const found: number[] = [];
+    for (const key of keys) for (const id of this.byKey.get(key) ?? NONE) if (this.uses[id]! > 0) found.push(id);
     return found;
   }
 
-  beginningWith(prefix: string): Word[] {
-    return this.byOpening.get(prefix.slice(0, 3))?.filter((word) => word.key.startsWith(prefix) && isUsed(word)) ?? [];
+  /** Some of these may be used no more. */
+  beginningWith(prefix: string): WordIds {
+    const ids = this.byOpening.get(prefix.slice(0, OPENING_LENGTH)) ?? NONE;
+    return prefix.length <= OPENING_LENGTH ? ids : ids.filter((id) => this.words[id]!.key.startsWith(prefix));
   }
 
   /** A zero for each word id, in an array that the next call takes back. Searches never overlap. */
   blankMarks(): Int32Array {
-    return (this.marks = withRoom(this.marks, this.words.length).fill(0));
+    return (this.marks = withRoom(this.marks, this.words.length).fill(0, 0, this.words.length));
   }
 
   /** The keys with this many letters. Some may be used no more. */
@@ -96,18 +107,24 @@ export class Vocabulary {
   }
 
   /** The word with and without its endings. */
-  formsOf(key: string): Word[] {
+  formsOf(key: string): WordIds {
     return this.withKeys(formsOf(key, this.usage));
   }
 
-  readonly usage: Usage = (key) => usesOf(this.byKey.get(key) ?? []);
-}
+  usesOf(ids: WordIds): number {
+    let sum = 0;
+    for (const id of ids) sum += this.uses[id]!;
+    return sum;
+  }
 
-export const usesOf = (words: Word[]): number => words.reduce((sum, word) => sum + word.uses, 0);
+  readonly usage: Usage = (key) => this.usesOf(this.byKey.get(key) ?? NONE);
 
-/** The commonest of some spellings, as a buyer would type it. */
-export function commonSpelling(words: Word[]): string {
-  const sure = words.filter((word) => !word.spelling.includes('I'));
-  const commonest = (sure.length > 0 ? sure : words).reduce((best, word) => (word.uses > best.uses ? word : best));
-  return commonest.spelling.toLocaleLowerCase('tr');
+  /** The commonest spelling of a key that is in use, as a buyer would type it. */
+  commonSpelling(key: string): string {
+    const { words, uses } = this;
+    const ids = this.withKeys([key]);
+    const sure = ids.filter((id) => !words[id]!.spelling.includes('I'));
+    const commonest = (sure.length > 0 ? sure : ids).reduce((best, id) => (uses[id]! > uses[best]! ? id : best));
+    return words[commonest]!.spelling.replaceAll('I', 'ı');
+  }
 }

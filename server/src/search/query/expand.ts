@@ -34,15 +34,17 @@ export function expand(index: SearchIndex, text: string): ExpandedQuery {
   const typed = termsOf(text);
   const isOptional = (term: Term): boolean => !term.hasNumber && OPTIONAL_WORDS.has(term.tokens[0]!.key);
   const terms = typed.map((term) => ({
-    ...term,
+    tokens: term.tokens,
+    hasNumber: term.hasNumber,
+    unfinished: term.unfinished,
     optional: isOptional(term) && !typed.every(isOptional),
-    readings: (term.hasNumber
-      ? numberReadings(vocabulary, term)
-      : wordReadings(vocabulary, term.tokens[0]!, term.unfinished)
-    ).filter(canMatch),
+    readings: term.hasNumber
+      ? numberReadings(vocabulary, term).filter(canMatch)
+      : wordReadings(vocabulary, term.tokens[0]!, term.unfinished).slice(),
   }));
   for (let first = 0; first < terms.length; first++) {
     for (let end = first + 1; end <= Math.min(first + MAX_PHRASE_TERMS, terms.length); end++) {
+      if (end === first + 1 && index.thesaurus.isEmpty) continue;
       const run = terms.slice(first, end);
       const readings = phraseReadings(index, run).filter(canMatch);
       for (const term of run) term.readings.push(...readings);

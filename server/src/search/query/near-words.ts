@@ -82,7 +82,8 @@ export function fartherWords(vocabulary: Vocabulary, typed: string, unfinished: 
   const { length } = typed;
   const near = length < MIN_LENGTH_FOR_TWO_SLIPS ? new Map<string, number>() : wordsWithin(vocabulary, typed, 2);
   const completes = unfinished && length >= MIN_LENGTH_TO_COMPLETE;
-  for (const { key } of completes ? vocabulary.beginningWith(typed.slice(0, 2)) : []) {
+  for (const id of completes ? vocabulary.beginningWith(typed.slice(0, 2)) : []) {
+    const { key } = vocabulary.words[id]!;
     if (key.length <= length || near.has(key)) continue;
     near.set(key, Math.max(...[-1, 0, 1].map((more) => slipOdds(typed, key.slice(0, length + more)))));
   }

@@ -42,7 +42,7 @@ function otherUnitReadings(vocabulary: Vocabulary, tokens: TypedToken[], steps: 
 
 /** The tokens exactly as typed, and then a word that begins with `prefix`. */
 function growing(vocabulary: Vocabulary, before: Step[], prefix: string): Reading {
-  return { steps: [...before, new Step(vocabulary.beginningWith(prefix))], departure: 'unfinished' };
+  return { steps: [...before, Step.beginningWith(vocabulary, prefix)], departure: 'unfinished' };
 }
 
 export function numberReadings(vocabulary: Vocabulary, { tokens, unfinished }: Term): Reading[] {

@@ -1,20 +1,26 @@
 import { AS_UNIT, wordIdOf } from '../index/field';
-import type { Word } from '../index/vocabulary';
+import type { Vocabulary, WordIds } from '../index/vocabulary';
 
 /** One place in a phrase. */
 export class Step {
   private ids: Set<number> | undefined;
 
   constructor(
-    readonly words: Word[],
+    readonly words: WordIds,
     /** An optional step is passed over where it doesn't fit; a forbidden one must not fit. */
     readonly need: 'required' | 'optional' | 'forbidden' = 'required',
     /** Whether the token must be, or must not be, the unit of the number before it. */
     private readonly asUnit?: boolean,
+    /** Given if the words are all those that begin so. */
+    readonly prefix?: string,
   ) {}
 
+  static beginningWith(vocabulary: Vocabulary, prefix: string): Step {
+    return new Step(vocabulary.beginningWith(prefix), 'required', undefined, prefix);
+  }
+
   fits(token: number): boolean {
-    this.ids ??= new Set(this.words.map((word) => word.id));
+    this.ids ??= new Set(this.words);
     return this.ids.has(wordIdOf(token)) && this.asUnit !== !(token & AS_UNIT);
   }
 }

@@ -21,9 +21,13 @@ export class Thesaurus {
     }
   }
 
+  get isEmpty(): boolean {
+    return this.alternatives.size === 0;
+  }
+
   /** The readings that mean the same as some typed tokens, whose keys are joined in `key`. */
   readings(vocabulary: Vocabulary, key: string): Reading[] {
-    if (this.alternatives.size === 0) return [];
+    if (this.isEmpty) return [];
     const phrases = new Set(stemsOf(key, vocabulary.usage).flatMap((stem) => this.alternatives.get(stem) ?? []));
     return [...phrases].map((keys) => ({
       steps: keys.map((word) => new Step(vocabulary.formsOf(word))),

@@ -1,7 +1,8 @@
-import { fold } from '@toptan/contract/text';
-import { usesOf, type Vocabulary, type Word } from '../index/vocabulary';
-import { withoutCase } from '../text/endings';
-import { Step, type Departure, type Reading } from './reading';
+import { LRUCache } from 'lru-cache';
+import { untilWordsChange } from '../index/remembered';
+import type { Vocabulary, Word, WordIds } from '../index/vocabulary';
+import { LONGEST_ENDING, withoutCase } from '../text/endings';
+import { canMatch, Step, type Departure, type Reading } from './reading';
 import type { TypedToken } from './terms';
 
 /** Typed without Turkish letters, a spelling is taken at its word only if it has this share of the uses. */
@@ -9,8 +10,9 @@ const MEANT_SHARE = 0.15;
 /** A word of the catalogue is also read as two words only if both are this long: kalem is not `Kale M`. */
 const MIN_PART_OF_KNOWN = 3;
 const MAX_JOINED_LENGTH = 40;
+const MAX_REMEMBERED_WORDS = 5000;
 
-const single = (words: Word[], departure: Departure): Reading => ({ steps: [new Step(words)], departure });
+const single = (words: WordIds, departure: Departure): Reading => ({ steps: [new Step(words)], departure });
 
 /** Whether two spellings have the same Turkish letters, as far as their folded letters agree. */
 function sameLetters(typed: TypedToken, word: Word): boolean {
@@ -25,29 +27,28 @@ function sameLetters(typed: TypedToken, word: Word): boolean {
 }
 
 /** The word as typed, with other endings, and with other Turkish letters. */
-function formReadings(vocabulary: Vocabulary, token: TypedToken, forms: Word[]): Reading[] {
-  let alike = forms.filter((word) => sameLetters(token, word));
-  const typedPlain = fold(token.spelling) === token.spelling.toLowerCase();
-  const exact = forms.filter((word) => word.key === token.key);
+function formReadings(vocabulary: Vocabulary, token: TypedToken, forms: WordIds): Reading[] {
+  if (forms.length === 0) {
+    const caseless = withoutCase(token.key).flatMap((stem) => vocabulary.formsOf(stem));
+    return [single(caseless, 'caseEnding')];
+  }
+  const { words } = vocabulary;
+  let alike: WordIds = forms.filter((id) => sameLetters(token, words[id]!));
+  const typedPlain = token.key === token.spelling.toLowerCase();
+  const exact = forms.filter((id) => words[id]!.key === token.key);
   const rivals = exact.length > 0 ? exact : forms;
-  const meant = usesOf(rivals.filter((word) => alike.includes(word))) >= MEANT_SHARE * usesOf(rivals);
+  const meant = vocabulary.usesOf(rivals.filter((id) => alike.includes(id))) >= MEANT_SHARE * vocabulary.usesOf(rivals);
   if (typedPlain && !meant) alike = forms;
-  const caseless = forms.length > 0 ? [] : withoutCase(token.key).flatMap((stem) => vocabulary.formsOf(stem));
-  return [
-    single(
-      alike.filter((word) => word.key === token.key),
-      'none',
-    ),
-    single(
-      alike.filter((word) => word.key !== token.key),
-      'ending',
-    ),
-    single(
-      forms.filter((word) => !alike.includes(word)),
-      'letters',
-    ),
-    single(caseless, 'caseEnding'),
-  ];
+  const asTyped = alike.filter((id) => exact.includes(id));
+  const otherEnding = alike.filter((id) => !exact.includes(id));
+  const otherLetters = forms.filter((id) => !alike.includes(id));
+  return [single(asTyped, 'none'), single(otherEnding, 'ending'), single(otherLetters, 'letters')];
+}
+
+/** The words that `key` may grow into, unless all are among its `forms`. */
+function growingReadings(vocabulary: Vocabulary, key: string, forms: WordIds): Reading[] {
+  const step = Step.beginningWith(vocabulary, key);
+  return step.words.every((id) => forms.includes(id)) ? [] : [{ steps: [step], departure: 'unfinished' }];
 }
 
 /** zeytinyağı as `zeytin yağı`. */
@@ -59,26 +60,37 @@ function splitReadings(vocabulary: Vocabulary, key: string, known: boolean, unfi
     if (first.words.length === 0) continue;
     readings.push({ steps: [first, new Step(vocabulary.formsOf(key.slice(cut)))], departure: 'spacing' });
     if (unfinished && !known && cut >= MIN_PART_OF_KNOWN && key.length - cut >= MIN_PART_OF_KNOWN) {
-      readings.push({ steps: [first, new Step(vocabulary.beginningWith(key.slice(cut)))], departure: 'unfinished' });
+      readings.push({ steps: [first, Step.beginningWith(vocabulary, key.slice(cut))], departure: 'unfinished' });
     }
   }
   return readings;
 }
 
-export function wordReadings(vocabulary: Vocabulary, token: TypedToken, unfinished: boolean): Reading[] {
-  const forms = vocabulary.formsOf(token.key);
-  const longer = unfinished ? vocabulary.beginningWith(token.key).filter((word) => !forms.includes(word)) : [];
-  return [
-    ...formReadings(vocabulary, token, forms),
-    ...splitReadings(vocabulary, token.key, forms.length > 0, unfinished),
-    single(longer, 'unfinished'),
-  ];
+const knownReadings = untilWordsChange(
+  () => new LRUCache<string, Reading[]>({ maxSize: MAX_REMEMBERED_WORDS, sizeCalculation: () => 1 }),
+);
+
+/** The readings of one word that can match. Buyers type the same words all day, so these are remembered. */
+export function wordReadings(vocabulary: Vocabulary, token: TypedToken, unfinished: boolean): readonly Reading[] {
+  const known = knownReadings(vocabulary);
+  const typed = unfinished ? token.spelling : `${token.spelling} `;
+  let readings = known.get(typed);
+  if (!readings) {
+    const forms = vocabulary.formsOf(token.key);
+    readings = [
+      ...formReadings(vocabulary, token, forms),
+      ...splitReadings(vocabulary, token.key, forms.length > 0, unfinished),
+      ...(unfinished ? growingReadings(vocabulary, token.key, forms) : []),
+    ].filter(canMatch);
+    known.set(typed, readings);
+  }
+  return readings;
 }
 
 /** `zeytin yağı` as zeytinyağı. */
 export function joinedReadings(vocabulary: Vocabulary, key: string, unfinished: boolean): Reading[] {
-  return [
-    single(vocabulary.formsOf(key), 'spacing'),
-    single(unfinished ? vocabulary.beginningWith(key) : [], 'unfinished'),
-  ];
+  // Few runs of words even begin like one word.
+  if (key.length > LONGEST_ENDING && vocabulary.beginningWith(key.slice(0, -LONGEST_ENDING)).length === 0) return [];
+  const forms = vocabulary.formsOf(key);
+  return [single(forms, 'spacing'), ...(unfinished ? growingReadings(vocabulary, key, forms) : [])];
 }

@@ -1,5 +1,5 @@
-import type { SearchIndex } from '../index/search-index';
-import { NO_WORD, type Vocabulary, type Word } from '../index/vocabulary';
+import { untilWordsChange } from '../index/remembered';
+import { NO_WORD, type Vocabulary, type Word, type WordIds } from '../index/vocabulary';
 import { formsOf, possessedStems } from '../text/endings';
 
 /** What a word does to the noun before it. */
@@ -35,13 +35,23 @@ function roleOf({ id, key, isNumber, isUnit }: Word, { usage }: Vocabulary): Rol
   return compounded * 10 > usage(key) ? Role.Noun : Role.Unclear;
 }
 
-const worked = new WeakMap<SearchIndex, { version: number; roles: Uint8Array }>();
+const knownRoles = untilWordsChange(({ words }) => new Uint8Array(words.length));
 
-/** Makes the function that gives a word's role. Roles rest on the catalogue's counts, and are kept until it changes. */
-export function roleFinder(index: SearchIndex): (wordId: number) => Role {
-  const { vocabulary, version } = index;
-  if (worked.get(index)?.version !== version)
-    worked.set(index, { version, roles: new Uint8Array(vocabulary.words.length) });
-  const { roles } = worked.get(index)!;
+/** Makes the function that gives a word's role, which rests on the catalogue's counts. */
+export function roleFinder(vocabulary: Vocabulary): (wordId: number) => Role {
+  const roles = knownRoles(vocabulary);
   return (wordId) => (roles[wordId] ||= roleOf(vocabulary.words[wordId]!, vocabulary));
+}
+
+const knownFamilies = untilWordsChange(() => new Map<number, WordIds>());
+
+/** A word that closes a compound, with the forms that sellers put in its place: uç and uçlu for ucu. */
+export function familyOf(vocabulary: Vocabulary, wordId: number): WordIds {
+  const families = knownFamilies(vocabulary);
+  if (!families.has(wordId)) {
+    const { key } = vocabulary.words[wordId]!;
+    const stems = possessedStems(key, vocabulary.usage).flatMap((stem) => [stem, `${stem}li`, `${stem}lu`]);
+    families.set(wordId, vocabulary.withKeys([key, ...stems]));
+  }
+  return families.get(wordId)!;
 }

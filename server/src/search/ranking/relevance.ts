@@ -1,34 +1,18 @@
-import { IN_STOCK, type SearchIndex } from '../index/search-index';
-import type { Order } from '../selection';
+import type { SearchIndex } from '../index/search-index';
+import type { Leaders } from '../leaders';
 import type { Understanding } from '../understanding';
 import { COST } from './costs';
 import { ThingJudge } from './thing';
 import { TitleFit } from './title-fit';
-import { scratchKeys, scratchSlots } from '../scratch';
 
-/** What each hit costs whatever the query: for being sold out, and for a poor rating or no photo. */
-function standingCosts(index: SearchIndex, hits: Uint32Array, offerOf?: (slot: number) => number): Float64Array {
-  const costs = scratchKeys(hits.length);
-  const { appeal, inStock } = index.columns;
-  const { noAppeal, soldOut } = COST;
-  for (let place = 0; place < hits.length; place++) {
-    const slot = hits[place]!;
-    const available = offerOf ? index.offers.values[offerOf(slot) + IN_STOCK]! : inStock[slot]!;
-    costs[place] = noAppeal * (1 - appeal[slot]!) + soldOut * (1 - available);
-  }
-  return costs;
-}
-
-/** The hits by cost, the most relevant first. `offerOf` finds the variant to show, if a filter has a say in that. */
-export function byRelevance(
+/** Offers the hits with their costs. `standingOf` is given if a filter has a say in which variant is shown. */
+export function offerByRelevance(
+  leaders: Leaders,
   index: SearchIndex,
   { query, matches }: Understanding,
   hits: Uint32Array,
-  offerOf?: (slot: number) => number,
-): Omit<Order, 'tieBreak'> {
-  const keys = standingCosts(index, hits, offerOf);
-  if (query.terms.length === 0 || hits.length < 2) return { keys };
-
+  standingOf?: (slot: number) => number,
+): void {
   const fit = new TitleFit(index, query.terms);
   const { cheaper, floor } = fit.lastTermFloor();
   const alone = query.terms.length === 1;
@@ -37,21 +21,20 @@ export function byRelevance(
   // The more words a buyer types, the less is left to guess.
   const guessWeight = alone ? 1 : COST.guessWeightForPhrases;
 
-  // First all that is known without reading a title. Only hits that can still make the page are then read.
-  const { categories, titleLengths } = index.columns;
-  const floored = scratchSlots(hits.length);
-  for (let place = 0, next = 0; place < hits.length; place++) {
+  const { standings, categories, titleLengths } = index.columns;
+  const { categoryCosts } = thing;
+  const { perTitleWord } = COST;
+  // From the end, where the newest products are: they win ties, so the bar is soon hard to pass.
+  for (let place = hits.length - 1, next = cheaper.length - 1; place >= 0; place--) {
     const slot = hits[place]!;
-    while (next < cheaper.length && cheaper[next]! < slot) next++;
-    floored[place] = next < cheaper.length && cheaper[next] === slot ? 0 : 1;
-    keys[place]! +=
-      guessWeight * thing.categoryCosts[categories[slot]!]! +
-      COST.perTitleWord * titleLengths[slot]! +
-      floor * floored[place]!;
+    // First all that is known without reading the title. Only a hit that can still make the page is then read.
+    const known =
+      (standingOf ? standingOf(slot) : standings[slot]!) +
+      (guessWeight * categoryCosts[categories[slot]!]! + perTitleWord * titleLengths[slot]!);
+    if (known > leaders.bar) continue;
+    while (next >= 0 && cheaper[next]! > slot) next--;
+    if (known + floor > leaders.bar && (next < 0 || cheaper[next] !== slot)) continue;
+    const fitted = known + fit.measure(slot);
+    if (fitted <= leaders.bar) leaders.offer(slot, fitted + guessWeight * thing.titleCost());
   }
-  return {
-    keys,
-    exactKey: (place) =>
-      keys[place]! + (fit.measure(hits[place]!) - floor * floored[place]!) + guessWeight * thing.titleCost(),
-  };
 }

@@ -1,10 +1,9 @@
 import { CATEGORY_IDS } from '@toptan/contract/categories';
 import { AFTER_BREAK, wordIdOf } from '../index/field';
 import type { SearchIndex } from '../index/search-index';
-import { sampleOf } from '../selection';
-import { possessedStems } from '../text/endings';
+import { sampleOf } from '../sample';
 import { COST } from './costs';
-import { Role, roleFinder } from './grammar';
+import { familyOf, Role, roleFinder } from './grammar';
 import type { TitleFit } from './title-fit';
 
 const SAMPLE_SIZE = 150;
@@ -27,7 +26,7 @@ export class ThingJudge {
   /** Words that close a compound with the query's noun in some title, in all their forms: uç, ucu, uçlu for matkap. */
   private readonly accessories = new Set<number>();
   /** By place in CATEGORY_IDS: the fewer of the best matches a category has, the more it costs. */
-  readonly categoryCosts: Float64Array;
+  readonly categoryCosts: number[];
 
   /** Learns from a sample of the matches what the noun's accessories are, and where the best matches are filed. */
   constructor(
@@ -35,27 +34,27 @@ export class ThingJudge {
     private readonly fit: TitleFit,
     matches: Uint32Array,
   ) {
-    this.roleOf = roleFinder(index);
-    const votes = new Float64Array(CATEGORY_IDS.length);
+    const { vocabulary, columns } = index;
+    this.roleOf = roleFinder(vocabulary);
+    const votes = CATEGORY_IDS.map(() => 0);
     const governors = new Map<number, number>();
-    for (const slot of sampleOf(index, matches, SAMPLE_SIZE)) {
-      const fitCost = fit.measure(slot);
+    const sample = sampleOf(index, matches, SAMPLE_SIZE);
+    for (let place = 0; place < sample.length; place++) {
+      const slot = sample[place]!;
+      const fitCost = fit.measure(slot) + COST.perTitleWord * columns.titleLengths[slot]!;
       const modifierCost = this.modifierCost();
-      votes[index.columns.categories[slot]!]! +=
-        2 ** (-(fitCost + modifierCost + COST.perTitleWord * index.columns.titleLengths[slot]!) / HALVING_COST);
+      votes[columns.categories[slot]!]! += Math.exp((-Math.LN2 * (fitCost + modifierCost)) / HALVING_COST);
       if (modifierCost !== COST.governed) continue;
       const governor = wordIdOf(index.names.tokens.values[fit.headEnd]!);
       governors.set(governor, (governors.get(governor) ?? 0) + 1);
     }
     const most = Math.max(...votes) || 1;
     this.categoryCosts = votes.map((vote) => COST.otherCategory * (1 - vote / most));
-    const { words, usage } = index.vocabulary;
-    const stems = [...governors]
-      .map(([id, count]) => ({ key: words[id]!.key, count }))
-      .sort((a, b) => b.count - a.count || (a.key < b.key ? -1 : 1))
-      .slice(0, MAX_ACCESSORIES)
-      .flatMap(({ key }) => [key, ...possessedStems(key, usage).flatMap((stem) => [stem, `${stem}li`, `${stem}lu`])]);
-    for (const word of index.vocabulary.withKeys(stems)) this.accessories.add(word.id);
+    const { words } = vocabulary;
+    const commonest = [...governors.keys()]
+      .sort((a, b) => governors.get(b)! - governors.get(a)! || (words[a]!.key < words[b]!.key ? -1 : 1))
+      .slice(0, MAX_ACCESSORIES);
+    for (const governor of commonest) for (const id of familyOf(vocabulary, governor)) this.accessories.add(id);
   }
 
   /** The cost of the signs, in the title that `fit` measured last, that the product is not the thing itself. */

@@ -1,15 +1,16 @@
 import { wordIdOf } from '../index/field';
 import type { SearchIndex } from '../index/search-index';
-import { NO_WORD, type Word } from '../index/vocabulary';
+import { NO_WORD, type WordIds } from '../index/vocabulary';
 import type { ExpandedTerm } from '../query/expand';
 import { phraseEnd, type Reading } from '../query/reading';
+import { slotsIn } from '../scratch';
 import { COST } from './costs';
 
 /** A reading of one term, ready to be looked for. */
 interface Cue {
   term: number;
   phrase: Reading['steps'] | undefined;
-  firstWords: Word[];
+  firstWords: WordIds;
   cost: number;
 }
 
@@ -50,7 +51,8 @@ export class TitleFit {
 
   private addCue(term: number, reading: Reading, alone: boolean): void {
     const { steps, departure } = reading;
-    for (const word of steps[0]!.words) this.cuesByWord[word.id]! |= 1 << this.cues.length;
+    const [{ cuesByWord }, bit] = [this, 1 << this.cues.length];
+    for (const id of steps[0]!.words) cuesByWord[id]! |= bit;
     const cost = alone && departure === 'ending' ? COST.loneWordEnding : COST.departure[departure];
     this.cues.push({ term, phrase: steps.length > 1 ? steps : undefined, firstWords: steps[0]!.words, cost });
   }
@@ -64,7 +66,7 @@ export class TitleFit {
       cues.filter(({ cost }) => cost >= COST.soldOut),
     ];
     return {
-      cheaper: this.index.names.having(cheap.flatMap((cue) => cue.firstWords)).toUint32Array(),
+      cheaper: slotsIn(this.index.names.having(cheap.flatMap((cue) => cue.firstWords))),
       floor: Math.min(this.missCosts[term]!, ...dear.map((cue) => cue.cost)),
     };
   }

@@ -13,6 +13,9 @@ const SOFTENED: Record<string, string> = { p: 'b', t: 'd', k: 'g' };
 const HARDENED: Record<string, string> = { b: 'p', d: 't', g: 'k' };
 const PLURALS = ['lar', 'ler', 'lari', 'leri'];
 
+/** A word's forms differ from it in no more than this many last letters. */
+export const LONGEST_ENDING = 6;
+
 const isStem = (key: string): boolean => key.length >= 2 && /[aeiou]/.test(key);
 
 /** What the possessive of `stem` can be, by vowel harmony. */

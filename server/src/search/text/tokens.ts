@@ -37,8 +37,9 @@ export const TIMES = 'x';
  * A token in lower case with its Turkish letters, and a number with a decimal point.
  * A capital I stays as it is: it stands for ı in ISITICI and for i in PHILIPS.
  */
-export const spellingOf = (token: string): string =>
-  token
+export function spellingOf(token: string): string {
+  if (/^[a-z\dçğıöşü]+$/.test(token)) return token;
+  return token
     .replace(/(?<=\d)(?=[½¼¾])/, ' ')
     .normalize('NFKC')
     .replace(/[^I]+/g, (letters) => letters.toLowerCase())
@@ -46,6 +47,7 @@ export const spellingOf = (token: string): string =>
     .replace(/[*×]/, TIMES)
     .replace('⁄', '/')
     .replace(',', '.');
+}
 
 export const isNumber = (key: string): boolean => key.charCodeAt(0) <= 57;
 
