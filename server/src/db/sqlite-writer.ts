@@ -1,6 +1,7 @@
 import { setImmediate as afterWaitingRequests, setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import type { CompiledQuery, QueryResult } from 'kysely';
+import { Checkpointer } from './sqlite-checkpointer';
 import type { Handle } from './sqlite-handle';
 
 /** How long a writer waits for another process before it gives up. */
@@ -43,9 +44,11 @@ class Group {
 export class Writer {
   private queue = Promise.resolve();
   private group: Group | undefined;
+  private readonly checkpointer: Checkpointer;
 
   constructor(readonly handle: Handle) {
     handle.file.pragma('busy_timeout = 0');
+    this.checkpointer = new Checkpointer(handle);
   }
 
   /** Runs a statement outside any transaction. */
@@ -54,7 +57,7 @@ export class Writer {
   }
 
   async close(): Promise<void> {
-    await this.afterCommitting(() => this.handle.file.close());
+    await this.afterCommitting(() => this.checkpointer.close().then(() => this.handle.file.close()));
   }
 
   async begin(): Promise<Transaction> {
@@ -115,6 +118,7 @@ export class Writer {
       return await work();
     } finally {
       endTurn();
+      if (this.handle.file.open) this.checkpointer.afterCommit();
     }
   }
 

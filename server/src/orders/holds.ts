@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@toptan/contract/calendar';
 import type { PaymentMethod } from '@toptan/contract/order';
-import { sql } from 'kysely';
-import type { Db, Engine } from '../db/connect';
+import { sql, type AliasedRawBuilder } from 'kysely';
+import type { Db } from '../db/connect';
 import { Refusal } from '../refusal';
 import type { OrderRow, StockHoldsTable } from './tables';
 
@@ -15,12 +15,13 @@ export type Holder = Pick<StockHoldsTable, keyof typeof MAX_UNPAID>;
 export const deadlineOf = (order: Pick<OrderRow, 'createdAt' | 'paymentMethod'>): number =>
   order.createdAt + HOLD_TIME[order.paymentMethod];
 
-/** Makes one holder's orders take turns, or a burst of them would all count none. SQLite has one writer anyway. */
-export async function awaitHoldersTurn(trx: Db, engine: Engine, { email, phone, network }: Holder): Promise<void> {
-  if (engine !== 'postgres') return;
-  await sql`select pg_advisory_xact_lock(1, hashtext(${email})), pg_advisory_xact_lock(2, hashtext(${phone})),
-    pg_advisory_xact_lock(3, hashtext(${network}))`.execute(trx);
-}
+/**
+ * Makes one holder's orders take turns, or a burst of them would all count none. SQLite has one writer anyway.
+ * Select it in any statement before `startHold`.
+ */
+export const holdersTurn = ({ email, phone, network }: Holder): AliasedRawBuilder<unknown, 'turn'> =>
+  sql`concat(pg_advisory_xact_lock(1, hashtext(${email})), pg_advisory_xact_lock(2, hashtext(${phone})),
+    pg_advisory_xact_lock(3, hashtext(${network})))`.as('turn');
 
 export async function startHold(trx: Db, order: OrderRow, { email, phone, network }: Holder): Promise<void> {
   const { numAffectedRows } = await sql`

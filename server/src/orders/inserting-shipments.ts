@@ -4,6 +4,7 @@ import { percentOf } from '@toptan/contract/shares';
 import type { Insertable } from 'kysely';
 import type { OfferedLine } from '../cart/offers';
 import type { Db } from '../db/connect';
+import { insertRows } from '../db/given-rows';
 import { found } from '../refusal';
 import type { OrderParts } from './presenting';
 import type { OrderRow, ShipmentsTable } from './tables';
@@ -37,11 +38,8 @@ export async function insertShipments(
   groups: Group[],
   commissionRate: number,
 ): Promise<OrderParts['shipments']> {
-  const rows = await trx
-    .insertInto('shipments')
-    .values(groups.map((group) => shipmentFor(order, group, commissionRate)))
-    .returningAll()
-    .execute();
+  const parts = groups.map((group) => shipmentFor(order, group, commissionRate));
+  const rows = await insertRows(trx, 'shipments', parts).returningAll().execute();
   const rowOfStore = new Map(rows.map((row) => [row.storeId, row]));
   const shipments = groups.map(({ store, lines }) => ({
     storeName: store.name,
@@ -53,7 +51,7 @@ export async function insertShipments(
       return { shipmentId, variantId, productId, title, optionLabel, unitPrice, qty, stockTaken: qty };
     }),
   );
-  const inserted = await trx.insertInto('orderLines').values(lineRows).returning(['id', 'variantId']).execute();
+  const inserted = await insertRows(trx, 'orderLines', lineRows).returning(['id', 'variantId']).execute();
   const lineIds = new Map(inserted.map(({ variantId, id }) => [variantId, id]));
 
   return shipments.map((shipment) => ({

@@ -11,7 +11,7 @@ import { offeredMethods } from '../payments/settings';
 import { Refusal } from '../refusal';
 import { digestOf, newCode } from '../tokens';
 import { tokenOf } from './access';
-import { awaitHoldersTurn, startHold } from './holds';
+import { holdersTurn, startHold } from './holds';
 import { insertShipments } from './inserting-shipments';
 import { presentOrder, type OrderParts } from './presenting';
 import { describeWithToken } from './reading';
@@ -55,7 +55,6 @@ async function linesInStock(trx: Db, request: OrderRequest): Promise<OfferedLine
 async function createOrder(trx: Db, market: Marketplace, buyer: Buyer, request: OrderRequest): Promise<OrderParts> {
   const { contact, address, paymentMethod, voucherCode, expectedTotal } = request;
   const holder = { email: contact.email, phone: address.phone, network: digestOf(buyer.network) };
-  await awaitHoldersTurn(trx, market.engine, holder);
 
   const now = market.now();
   const lines = await linesInStock(trx, request);
@@ -90,6 +89,7 @@ async function createOrder(trx: Db, market: Marketplace, buyer: Buyer, request: 
     })
     .onConflict((clash) => clash.column('keyDigest').doNothing())
     .returningAll()
+    .$if(market.engine === 'postgres', (insert) => insert.returning(holdersTurn(holder)))
     .executeTakeFirst();
   if (!order) throw keyReused();
 

@@ -4,7 +4,7 @@ import { sql, type Selectable } from 'kysely';
 import { lockVariants } from '../../catalogue/locking-variants';
 import type { VariantsTable } from '../../catalogue/tables';
 import type { Db } from '../../db/connect';
-import { givenRows } from '../../db/given-rows';
+import { givenRows, insertRows } from '../../db/given-rows';
 import { found, Refusal } from '../../refusal';
 
 type Variant = Selectable<VariantsTable>;
@@ -78,7 +78,7 @@ export async function saveVariants(trx: Db, productId: number, rows: VariantForm
   }
   const dropped = stored.filter(({ id, archived }) => !archived && !edits.some((edit) => edit.id === id));
   await applyEdits(trx, [...edits, ...dropped.map(({ id }) => ({ id, archived: 1 as const }))]);
-  if (added.length > 0) await trx.insertInto('variants').values(added).execute();
+  if (added.length > 0) await insertRows(trx, 'variants', added).execute();
 }
 
 /** Returns the id of the variant's product. */
