@@ -8,7 +8,7 @@ import { report, type Commands } from '../cli/console';
 import { pageOption, reportPage, tableOf, type Columns } from '../cli/lists';
 import { formatTime } from '../cli/time';
 import type { SettleOptions } from './refunds';
-import { confirmTransfer, listAwaitedTransfers, type TransferOutcome } from './transfers';
+import { confirmTransfer, listAwaitedTransfers, type TransferOptions, type TransferOutcome } from './transfers';
 
 const awaitedTransfer = z.object({
   reference: z.string(),
@@ -52,8 +52,9 @@ export const transferCommands: Commands = (program, io) => {
     .argument('<reference>', "the code in the transfer's description")
     .argument('<amount>', 'the lira that arrived', liraArgument)
     .option('--another', 'this is a further transfer for an order that already has one')
-    .action(async (reference: string, amount: Kurus, { another }: { another?: true }) => {
-      const outcome = await confirmTransfer(await io.market(), reference, amount, another);
+    .option('--differs', 'the amount that arrived is not the one expected')
+    .action(async (reference: string, amount: Kurus, options: TransferOptions) => {
+      const outcome = await confirmTransfer(await io.market(), reference, amount, options);
       const inLira = { amountDue: toLira(outcome.amountDue), owedBack: toLira(outcome.owedBack) };
       report(io, { ...outcome, ...inLira }, describeOutcome(outcome));
     });

@@ -50,15 +50,35 @@ export interface TransferOutcome {
   owedBack: Kurus;
 }
 
-/**
- * Records a transfer seen on the bank statement. A second one for the same order needs `another`,
- * since entering one transfer twice would have the marketplace refund money that it never had.
- */
+/** What the operator vouches for, where the entry looks like a slip. */
+export interface TransferOptions {
+  /** The order already has a transfer, and this is not the same one entered twice. */
+  another?: boolean;
+  /** The amount is not the one expected, and is no typing mistake. */
+  differs?: boolean;
+}
+
+/** A wrong entry would have the marketplace ship goods or refund money against money that it never had. */
+function refuseSlips(amount: Kurus, total: Kurus, earlier: Kurus, { another, differs }: TransferOptions): void {
+  const lira = (kurus: Kurus): string => formatLira(kurus, 'en');
+  if (earlier > 0 && !another) {
+    const recorded = `${lira(earlier)} is already recorded for this reference`;
+    throw new Refusal('WRONG_STATE', `${recorded}. If this is a further transfer, add --another`);
+  }
+  const expected = earlier < total ? total - earlier : total;
+  if (amount !== expected && !differs) {
+    const gap = `${lira(Math.abs(amount - expected))} ${amount > expected ? 'more' : 'less'}`;
+    const surprise = `${lira(amount)} is ${gap} than the ${lira(expected)} expected, so nothing was recorded`;
+    throw new Refusal('INVALID_REQUEST', `${surprise}. If that is what arrived, add --differs. It can't be undone`);
+  }
+}
+
+/** Records a transfer seen on the bank statement. */
 export async function confirmTransfer(
   market: Marketplace,
   reference: string,
   amount: Kurus,
-  another = false,
+  options: TransferOptions = {},
 ): Promise<TransferOutcome> {
   if (amount <= 0) throw new Refusal('INVALID_REQUEST', 'The amount must be more than 0');
   const sought = market.db.selectFrom('orders').select('id').where('reference', '=', tidyCode(reference));
@@ -68,10 +88,7 @@ export async function confirmTransfer(
   );
   return withLockedOrder(market.db, id, async (trx, order) => {
     const earlier = await receivedFor(trx, id);
-    if (earlier > 0 && !another) {
-      const recorded = `${formatLira(earlier, 'en')} is already recorded for this reference`;
-      throw new Refusal('WRONG_STATE', `${recorded}. If this is a further transfer, add --another`);
-    }
+    refuseSlips(amount, order.total, earlier, options);
     await receiveMoney(trx, order, amount, market.now());
     const { number, paymentState } = found(await findOrder(trx, id), 'order');
     const wasDue = order.paymentState === 'pending' ? order.total - earlier : 0;

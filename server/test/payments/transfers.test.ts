@@ -29,7 +29,7 @@ it('confirms a transfer, once', async () => {
 
 it('confirms nothing until all of the total has come', async () => {
   const { confirm, now } = await awaitTransfer();
-  expect((await confirm('400')).out).toContain('₺69.90 is still due');
+  expect((await confirm('400', '--differs')).out).toContain('₺69.90 is still due');
   expect(await now()).toMatchObject({ status: 'awaiting_payment', amountDue: 69.9 });
   await confirm('69.90', '--another');
   expect(await now()).toMatchObject({ status: 'new', refunds: [] });
@@ -37,14 +37,14 @@ it('confirms nothing until all of the total has come', async () => {
 
 it('owes back a part payment when the order expires', async () => {
   const { confirm, expire, now } = await awaitTransfer();
-  await confirm('400');
+  await confirm('400', '--differs');
   await expire();
   expect(await now()).toMatchObject({ status: 'cancelled', refunds: [{ amount: 400 }] });
 });
 
 it('owes back what was paid too much, or twice', async () => {
   const { confirm, now } = await awaitTransfer();
-  expect((await confirm('500')).out).toContain('A refund of ₺30.10 is owed');
+  expect((await confirm('500', '--differs')).out).toContain('A refund of ₺30.10 is owed');
   await confirm('469.90', '--another');
   expect(await now()).toMatchObject({
     status: 'new',
@@ -69,6 +69,15 @@ it('records nothing for a wrong reference or amount', async () => {
   ];
   expect(runs.map((run) => run.code)).toEqual([1, 1, 1]);
   expect((await now()).amountDue).toBe(469.9);
+});
+
+it.each([
+  ['4699', '₺4,699 is ₺4,229.10 more than the ₺469.90 expected'],
+  ['46,99', '₺46.99 is ₺422.91 less than the ₺469.90 expected'],
+])('records nothing for %s until the operator says that the amount differs', async (amount, message) => {
+  const { confirm, now } = await awaitTransfer();
+  expect(await confirm(amount)).toMatchObject({ code: 1, err: expect.stringContaining(message) });
+  expect(await now()).toMatchObject({ status: 'awaiting_payment', amountDue: 469.9, refunds: [] });
 });
 
 it('offers the methods whose settings are complete', async () => {
