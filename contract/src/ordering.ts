@@ -7,7 +7,7 @@ import { defineRoute } from './route';
 import { voucherCode } from './voucher';
 import { id, idParams, pageOf, pageQuery, soughtId, typedText } from './wire';
 
-export const contact = z.object({ name: personName, email });
+const contact = z.object({ name: personName, email });
 
 export const orderRequest = z.object({
   lines: cartLines,
@@ -20,7 +20,7 @@ export const orderRequest = z.object({
 export type OrderRequest = z.output<typeof orderRequest>;
 
 /** The order's number or its tracking code, in any case. */
-export const orderCode = typedText(60).min(1);
+const orderCode = typedText(60).min(1);
 
 /** A guest's way in. A member needs none for their own orders. A wrong one is NOT_FOUND. */
 export const orderTokenHeader = z.looseObject({ 'x-order-token': z.string().optional() });

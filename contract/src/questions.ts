@@ -3,8 +3,8 @@ import { categoryId } from './categories';
 import { defineRoute } from './route';
 import { id, idParams, instant, pageOf, pageQuery, typedText } from './wire';
 
-export const MAX_QUESTION_LENGTH = 500;
-export const MAX_ANSWER_LENGTH = 1000;
+const MAX_QUESTION_LENGTH = 500;
+const MAX_ANSWER_LENGTH = 1000;
 
 export const questionForm = z.object({ text: typedText(MAX_QUESTION_LENGTH).min(1) });
 export const answerForm = z.object({ answer: typedText(MAX_ANSWER_LENGTH).min(1) });

@@ -3,7 +3,7 @@ import { rating } from './catalogue';
 import { defineRoute } from './route';
 import { id, idParams, instant, pageOf, pageQuery, soughtId, typedText } from './wire';
 
-export const MAX_REVIEW_LENGTH = 1000;
+const MAX_REVIEW_LENGTH = 1000;
 
 export const reviewForm = z.object({ stars: z.int().min(1).max(5), text: typedText(MAX_REVIEW_LENGTH).optional() });
 export type ReviewForm = z.output<typeof reviewForm>;

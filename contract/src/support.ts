@@ -3,7 +3,7 @@ import { orderTokenHeader } from './ordering';
 import { defineRoute } from './route';
 import { id, idParams, instant, pageOf, pageQuery, soughtId, typedText } from './wire';
 
-export const MAX_SUBJECT_LENGTH = 120;
+const MAX_SUBJECT_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 2000;
 
 const messageText = typedText(MAX_MESSAGE_LENGTH).min(1);
@@ -30,7 +30,6 @@ export const supportRequest = z.object({
   createdAt: instant,
   updatedAt: instant,
 });
-export type SupportRequest = z.output<typeof supportRequest>;
 
 export const supportMessage = z.object({ id, from: z.enum(['user', 'staff']), text: z.string(), at: instant });
 export type SupportMessage = z.output<typeof supportMessage>;

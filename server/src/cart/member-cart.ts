@@ -1,8 +1,8 @@
 import { MAX_LINES, type CartLine, type MemberCart } from '@toptan/contract/cart';
 import { sql, type RawBuilder } from 'kysely';
 import { productIsVisible } from '../catalogue/visibility';
+import { insertMany } from '../db/bulk-writes';
 import type { Db } from '../db/connect';
-import { insertRows } from '../db/given-rows';
 import { countOf } from '../db/paging';
 import { Refusal } from '../refusal';
 import { readOffers } from './offers';
@@ -44,7 +44,7 @@ async function putLines(trx: Db, userId: number, lines: CartLine[], qtyOnClash: 
     return title === undefined ? [] : [{ userId, variantId, qty, title }];
   });
   if (rows.length === 0) return;
-  await insertRows(trx, 'cartLines', rows)
+  await insertMany(trx, 'cartLines', rows)
     .onConflict((clash) => clash.columns(['userId', 'variantId']).doUpdateSet({ qty: qtyOnClash }))
     .execute();
 }

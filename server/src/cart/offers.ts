@@ -1,5 +1,5 @@
 import type { CartLine, Offer } from '@toptan/contract/cart';
-import { firstThumbnailOf } from '../catalogue/first-thumbnail';
+import { firstThumbnailOf } from '../catalogue/photo-names';
 import { productIsVisible } from '../catalogue/visibility';
 import type { Db } from '../db/connect';
 

@@ -1,5 +1,4 @@
-import type { Db } from '../db/connect';
-import { isPostgres } from '../db/given-rows';
+import { isPostgres, type Db } from '../db/connect';
 
 /**
  * Reads the variants' stock, which no one else can then change until the transaction ends.

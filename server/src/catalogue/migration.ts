@@ -33,7 +33,6 @@ export const createCatalogueTables: Migration = async (db, engine) => {
     .addColumn('createdAt', 'bigint', (c) => c.notNull())
     .addUniqueConstraint('productsBySku', ['storeId', 'sku'])
     .execute();
-  await db.schema.createIndex('productsByTitle').on('products').columns(['storeId', 'titleKey']).execute();
 
   await numberedTable(db, engine, 'variants')
     .addColumn('productId', 'integer', (c) => c.notNull().references('products.id'))

@@ -3,7 +3,7 @@ import { meanRating, photoPath, thumbnailPath, type ProductPage } from '@toptan/
 import type { Marketplace } from '../marketplace';
 import { photoNamesOf } from './photo-names';
 import { readStoreFront } from './stores';
-import { visibleProduct } from './visible-product';
+import { visibleProduct } from './visibility';
 
 export async function readProductPage({ db, now }: Marketplace, id: number): Promise<ProductPage> {
   const product = await visibleProduct(db, id);

@@ -1,7 +1,7 @@
 import type { Question, SellerQuestion } from '@toptan/contract/questions';
 import { sql } from 'kysely';
-import { firstThumbnailOf } from '../catalogue/first-thumbnail';
-import { visibleProduct } from '../catalogue/visible-product';
+import { firstThumbnailOf } from '../catalogue/photo-names';
+import { visibleProduct } from '../catalogue/visibility';
 import type { Db } from '../db/connect';
 import { countOf, inOrderOf, readIdPage, readPage, type Page } from '../db/paging';
 import type { Marketplace } from '../marketplace';

@@ -3,7 +3,7 @@ import type { Review, ReviewForm, ReviewSummary } from '@toptan/contract/reviews
 import { sumOf } from '@toptan/contract/shares';
 import { sql } from 'kysely';
 import type { Member } from '../accounts/sessions';
-import { visibleProduct } from '../catalogue/visible-product';
+import { visibleProduct } from '../catalogue/visibility';
 import type { Db } from '../db/connect';
 import { readPage, type Page } from '../db/paging';
 import type { Marketplace } from '../marketplace';

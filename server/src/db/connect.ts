@@ -1,4 +1,4 @@
-import { Kysely } from 'kysely';
+import { Kysely, PostgresAdapter } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { openPool, postgresDialect } from './postgres-dialect';
@@ -15,6 +15,8 @@ export interface Connection {
   /** PostgreSQL's pool, for libraries that take one. */
   pool?: pg.Pool;
 }
+
+export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** PostgreSQL when there is a URL, otherwise SQLite at `sqlitePath`. */
 export function connect(url: string | undefined, sqlitePath: string, log: Logger): Connection {

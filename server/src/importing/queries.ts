@@ -62,11 +62,12 @@ export async function readStored(db: Db, ids: number[], lock = false): Promise<M
   return new Map(products.map((product) => [product.id, { ...product, variants: byProduct.get(product.id) ?? [] }]));
 }
 
-const WRITTEN_COLUMNS = [...PRODUCT_COLUMNS, 'titleKey'] as const;
+const WRITTEN_COLUMNS = [...PRODUCT_COLUMNS, 'titleKey', 'brandKey'] as const;
 
-const withTitleKey = (values: ProductValues): ProductValues & { titleKey: string } => ({
+const withKeys = (values: ProductValues): ProductValues & { titleKey: string; brandKey: string } => ({
   ...values,
   titleKey: nameKey(values.title),
+  brandKey: nameKey(values.brand),
 });
 
 /** Writes the changes, and gives those of new products their `id`. */
@@ -79,7 +80,7 @@ export async function writeChanges(
   await updateRows(trx, {
     table: 'products',
     columns: WRITTEN_COLUMNS,
-    rows: changes.flatMap(({ id, values }) => (id !== undefined && values ? [{ ...withTitleKey(values), id }] : [])),
+    rows: changes.flatMap(({ id, values }) => (id !== undefined && values ? [{ ...withKeys(values), id }] : [])),
   });
   await updateRows(trx, {
     table: 'variants',
@@ -92,7 +93,7 @@ export async function writeChanges(
     table: 'products',
     columns: [...WRITTEN_COLUMNS, 'storeId', 'createdAt'],
     rows: added.flatMap(({ listed: { store, createdAt = now }, values }) =>
-      values ? [{ ...withTitleKey(values), storeId: storeIds.get(store), createdAt }] : [],
+      values ? [{ ...withKeys(values), storeId: storeIds.get(store), createdAt }] : [],
     ),
   });
   added.forEach((change, index) => (change.id = ids[index]));

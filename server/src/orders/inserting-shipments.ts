@@ -3,8 +3,8 @@ import type { StoreGroup } from '@toptan/contract/pricing';
 import { percentOf } from '@toptan/contract/shares';
 import type { Insertable } from 'kysely';
 import type { OfferedLine } from '../cart/offers';
+import { insertMany } from '../db/bulk-writes';
 import type { Db } from '../db/connect';
-import { insertRows } from '../db/given-rows';
 import { found } from '../refusal';
 import type { OrderParts } from './presenting';
 import type { OrderRow, ShipmentsTable } from './tables';
@@ -39,7 +39,7 @@ export async function insertShipments(
   commissionRate: number,
 ): Promise<OrderParts['shipments']> {
   const parts = groups.map((group) => shipmentFor(order, group, commissionRate));
-  const rows = await insertRows(trx, 'shipments', parts).returningAll().execute();
+  const rows = await insertMany(trx, 'shipments', parts).returningAll().execute();
   const rowOfStore = new Map(rows.map((row) => [row.storeId, row]));
   const shipments = groups.map(({ store, lines }) => ({
     storeName: store.name,
@@ -51,7 +51,7 @@ export async function insertShipments(
       return { shipmentId, variantId, productId, title, optionLabel, unitPrice, qty, stockTaken: qty };
     }),
   );
-  const inserted = await insertRows(trx, 'orderLines', lineRows).returning(['id', 'variantId']).execute();
+  const inserted = await insertMany(trx, 'orderLines', lineRows).returning(['id', 'variantId']).execute();
   const lineIds = new Map(inserted.map(({ variantId, id }) => [variantId, id]));
 
   return shipments.map((shipment) => ({

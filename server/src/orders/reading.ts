@@ -1,5 +1,5 @@
 import type { Order, OrderSummary, OrderWithToken } from '@toptan/contract/order';
-import { firstThumbnailOf } from '../catalogue/first-thumbnail';
+import { firstThumbnailOf } from '../catalogue/photo-names';
 import type { Db } from '../db/connect';
 import { readPage, type Page } from '../db/paging';
 import type { Marketplace } from '../marketplace';

@@ -1,8 +1,8 @@
 import type { CartLine } from '@toptan/contract/cart';
 import { sql } from 'kysely';
 import { lockVariants } from '../catalogue/locking-variants';
-import type { Db } from '../db/connect';
-import { givenRows, isPostgres } from '../db/given-rows';
+import { selectRows } from '../db/bulk-writes';
+import { isPostgres, type Db } from '../db/connect';
 import { Refusal } from '../refusal';
 
 export interface Shortage {
@@ -26,8 +26,9 @@ async function changeStock(trx: Db, lines: CartLine[], sign: 1 | -1): Promise<nu
       lines.map((line) => line.variantId),
     );
   const changes = lines.map(({ variantId, qty }) => ({ id: variantId, stock: sign * qty }));
+  const given = selectRows(trx, 'variants', ['id', 'stock'], changes);
   const { rows } = await sql<{ id: number }>`
-    update variants set stock = variants.stock + given.stock from ${givenRows(trx, 'variants', ['id', 'stock'], changes)}
+    update variants set stock = variants.stock + given.stock from (${given}) as given
     where variants.id = given.id and variants.stock + given.stock >= 0 returning variants.id`.execute(trx);
   return rows.map((row) => row.id);
 }

@@ -1,7 +1,7 @@
 import type { Kurus } from '@toptan/contract/money';
 import type { Insertable } from 'kysely';
+import { insertMany } from '../db/bulk-writes';
 import type { Db } from '../db/connect';
-import { insertRows } from '../db/given-rows';
 import type { RefundsTable } from './tables';
 
 export async function receivedFor(db: Db, orderId: number): Promise<Kurus> {
@@ -20,5 +20,5 @@ export async function recordPayment(trx: Db, orderId: number, amount: Kurus, now
 /** Nothing is owed for an amount of 0, such as a shipment that a voucher paid for. */
 export async function recordRefunds(trx: Db, ...refunds: Insertable<RefundsTable>[]): Promise<void> {
   const owed = refunds.filter((refund) => refund.amount > 0);
-  if (owed.length > 0) await insertRows(trx, 'refunds', owed).execute();
+  if (owed.length > 0) await insertMany(trx, 'refunds', owed).execute();
 }

@@ -1,6 +1,6 @@
 import type { SellerShipment, SellerShipmentRow, ShipmentTab } from '@toptan/contract/seller-shipments';
 import type { NotNull } from 'kysely';
-import { firstThumbnailOf } from '../catalogue/first-thumbnail';
+import { firstThumbnailOf } from '../catalogue/photo-names';
 import type { Db } from '../db/connect';
 import { countOf, inOrderOf, readIdPage, type Page } from '../db/paging';
 import type { Marketplace } from '../marketplace';

@@ -29,7 +29,7 @@ async function lineTo(apiUrl) {
 
 const unescapeHtml = (text) => text.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
 
-export function formIn(html) {
+function formIn(html) {
   const inputs = [...html.matchAll(/name="([^"]*)" value="([^"]*)"/g)];
   const action = /<form method="post" action="([^"]*)"/.exec(html)?.[1];
   return {

@@ -191,6 +191,23 @@ describe("the store's list", () => {
     });
   });
 
+  it('finds a product by the brand that it was last saved with', async () => {
+    const { seller } = await startStore();
+    const form = { title: 'Havlu', categoryId: 'home-textiles', variants: [{ optionLabel: '', price: 5, stock: 1 }] };
+    const { id } = (await seller.post('/products', { ...form, brand: 'Taç' })).body;
+    await seller.put(`/products/${id}`, { ...form, brand: 'Öz Dilek' });
+    await seller.put(`/products/${id}`, form);
+    const totalFor = async (q) => (await seller.get(`/seller/products?q=${q}`)).body.total;
+    expect([await totalFor('tac'), await totalFor('OZ'), await totalFor('dil')]).toEqual([0, 1, 1]);
+  });
+
+  it('saves half of an emoji as a replacement mark, and a backslash as it is', async () => {
+    const { seller } = await startStore();
+    const variants = ['Mavi \ud83d', 'A\\ud83d 😀'].map((optionLabel) => ({ optionLabel, price: 5, stock: 1 }));
+    const { body } = await seller.post('/products', { title: 'Havlu', categoryId: 'home-textiles', variants });
+    expect(body.variants.map((variant) => variant.optionLabel)).toEqual(['Mavi \uFFFD', 'A\\ud83d 😀']);
+  });
+
   it.each([
     ['ISITICI su', ['Su Isıtıcı']],
     ['arcelik isit', ['Su Isıtıcı']],

@@ -45,7 +45,6 @@ export const isSignedFailure = (bank: BankSettings, reference: string, fields: F
 const bankReply = z.object({
   CC5Response: z.object({
     ProcReturnCode: z.string(),
-    Response: z.string().optional(),
     ErrMsg: z.string().default(''),
     Extra: z
       .object({ TRANS_STAT: z.string(), CHARGE_TYPE_CD: z.string(), ORIG_TRANS_AMT: z.string() })

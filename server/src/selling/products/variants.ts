@@ -3,8 +3,8 @@ import { nameKey } from '@toptan/contract/text';
 import { sql, type Selectable } from 'kysely';
 import { lockVariants } from '../../catalogue/locking-variants';
 import type { VariantsTable } from '../../catalogue/tables';
+import { selectRows, insertMany } from '../../db/bulk-writes';
 import type { Db } from '../../db/connect';
-import { givenRows, insertRows } from '../../db/given-rows';
 import { found, Refusal } from '../../refusal';
 
 type Variant = Selectable<VariantsTable>;
@@ -38,8 +38,9 @@ async function applyEdits(trx: Db, edits: VariantEdit[]): Promise<void> {
     );
   }
   const changes = EDITABLE.map((name) => `"${name}" = coalesce(given."${name}", variants."${name}")`);
+  const given = selectRows(trx, 'variants', ['id', ...EDITABLE], edits);
   await sql`
-    update variants set ${sql.raw(changes.join())} from ${givenRows(trx, 'variants', ['id', ...EDITABLE], edits)}
+    update variants set ${sql.raw(changes.join())} from (${given}) as given
     where variants.id = given.id`.execute(trx);
 }
 
@@ -78,7 +79,7 @@ export async function saveVariants(trx: Db, productId: number, rows: VariantForm
   }
   const dropped = stored.filter(({ id, archived }) => !archived && !edits.some((edit) => edit.id === id));
   await applyEdits(trx, [...edits, ...dropped.map(({ id }) => ({ id, archived: 1 as const }))]);
-  if (added.length > 0) await insertRows(trx, 'variants', added).execute();
+  if (added.length > 0) await insertMany(trx, 'variants', added).execute();
 }
 
 /** Returns the id of the variant's product. */
