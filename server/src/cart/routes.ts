@@ -3,7 +3,8 @@ import { memberOf } from '../http/access';
 import type { Routes } from '../http/api';
 import { editMemberCart, mergeIntoMemberCart, readMemberCart } from './member-cart';
 import { offerLines, readOffers } from './offers';
-import { priceOrRefuse, readVoucher, voucherGuessLimit } from './vouchers';
+import { voucherGuessLimit } from './voucher-guesses';
+import { priceOrRefuse, readVoucher } from './vouchers';
 
 export const cartRoutes: Routes = (api, market) => {
   const { db } = market;

@@ -2,8 +2,7 @@ import { formatLira, toLira, type Kurus } from '@toptan/contract/money';
 import { priceCart, type CartPrice } from '@toptan/contract/pricing';
 import { voucherKey, type Voucher, type VoucherFault } from '@toptan/contract/voucher';
 import { sql, type Selectable } from 'kysely';
-import type { Connection, Db } from '../db/connect';
-import { guessLimit, type GuessLimit } from '../http/guess-limits';
+import type { Db } from '../db/connect';
 import { Refusal } from '../refusal';
 import type { OfferedLine } from './offers';
 import type { VouchersTable } from './tables';
@@ -57,6 +56,3 @@ export async function adjustVoucher(trx: Db, id: number, change: { uses: number;
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;
 }
-
-export const voucherGuessLimit = (connection: Connection): GuessLimit =>
-  guessLimit(connection, 'vouchers', 100, 'VOUCHER_UNKNOWN');

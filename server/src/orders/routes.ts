@@ -8,7 +8,7 @@ import {
   unlockOrderRoute,
 } from '@toptan/contract/ordering';
 import type { OrderWithToken } from '@toptan/contract/order';
-import { voucherGuessLimit } from '../cart/vouchers';
+import { voucherGuessLimit } from '../cart/voucher-guesses';
 import { memberOf } from '../http/access';
 import type { Routes } from '../http/api';
 import { guessLimit } from '../http/guess-limits';

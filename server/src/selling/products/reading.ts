@@ -3,7 +3,7 @@ import type { SellerProduct } from '@toptan/contract/seller-products';
 import { nameKey } from '@toptan/contract/text';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { photoNamesOf } from '../../catalogue/photo-names';
-import type { Db } from '../../db/connect';
+import { isPostgres, type Db } from '../../db/connect';
 import { pageOfList, readIdPage, type Page } from '../../db/paging';
 import { found } from '../../refusal';
 
@@ -38,25 +38,24 @@ async function readProducts(db: Db, storeId: number, ids: number[]): Promise<Sel
 export const readOwnProduct = async (db: Db, storeId: number, id: number): Promise<SellerProduct> =>
   found((await readProducts(db, storeId, [id]))[0], 'product');
 
-const holds = (column: string, text: string, before = '%'): Expression<SqlBool> =>
-  sql`${sql.raw(column)} like ${`${before}${text.replace(/[%_!]/g, '!$&')}%`} escape '!'`;
-
 /** Newest first. The buyers' search knows only what is on sale, and a seller must find the rest too. */
 async function findIds(db: Db, storeId: number, text: string): Promise<number[]> {
+  const holds = (column: string, part: string): Expression<SqlBool> =>
+    sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.raw(column)}, ${part}) > 0`;
   const words = [...new Set(nameKey(text).split(' '))];
   const own = db.selectFrom('products').select('products.id').where('storeId', '=', storeId);
   const named = own.where((eb) =>
     eb.or([
-      eb.and(words.map((word) => eb.or([holds('"titleKey"', word), holds(`' ' || "brandKey"`, word, '% ')]))),
-      eb('sku', '=', text),
+      eb.and(words.map((word) => eb.or([holds('"titleKey"', word), holds('"brandKey"', word)]))),
       holds('lower(sku)', text.toLowerCase()),
     ]),
   );
   const bearers = db.selectFrom('variants').select('productId').where('barcode', '=', text);
-  const all = named.unionAll(own.where('barcode', '=', text)).unionAll(own.where('id', 'in', bearers));
+  // These have indexes. The whole sku is among them because `lower` may know only ASCII.
+  const exact = [own.where('sku', '=', text), own.where('barcode', '=', text), own.where('id', 'in', bearers)];
   // One pass over the store gives both the page and the total, and one text is far quicker to send than many rows.
   const { ids } = await db
-    .selectFrom(all.as('found'))
+    .selectFrom(named.unionAll(exact).as('found'))
     .select(sql<string | null>`string_agg(cast(id as text), ',')`.as('ids'))
     .executeTakeFirstOrThrow();
   return [...new Set(ids?.split(',').map(Number))].sort((a, b) => b - a);
