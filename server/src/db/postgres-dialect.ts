@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module';
 import {
   OperatorNode,
   PostgresDialect,
@@ -10,19 +9,18 @@ import {
   type PostgresPoolClient,
   type QueryCompiler,
 } from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 import type { Logger } from 'pino';
+
+// Counts, sums, money and times all fit a double exactly, but `pg` hands them over as strings.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 /** PostgreSQL's defaults suit spinning disks and long reports: they would scan a table to find a thousand rows. */
 const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off';
 
 export function openPool(url: string, log: Logger): pg.Pool {
-  // Loaded here, since it would add 150 ms to every command on SQLite.
-  const { Pool, types } = createRequire(import.meta.url)('pg') as typeof pg;
-  // Counts, sums, money and times all fit a double exactly, but `pg` hands them over as strings.
-  types.setTypeParser(types.builtins.INT8, Number);
-  types.setTypeParser(types.builtins.NUMERIC, Number);
-  const pool = new Pool({
+  const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     // A new connection has to prepare its statements again.
@@ -63,7 +61,7 @@ function preparing(pool: pg.Pool): PostgresPool {
       return await client.query({ name: names.get(text), text, values });
     } catch (error) {
       // A newer server has added a column, so the statement must be prepared anew.
-      if ((error as pg.DatabaseError).code === RESULT_TYPE_CHANGED) names.delete(text);
+      if (error instanceof pg.DatabaseError && error.code === RESULT_TYPE_CHANGED) names.delete(text);
       throw error;
     }
   }
