@@ -35,6 +35,7 @@ async function whileServing(command: string, use: (origin: string) => Promise<vo
     assert(await waitUntilAnswering(`${origin}/api/health`, child), `${command} answers`);
     const script = /<script src="([^"]+)"/.exec(await (await fetch(`${origin}/search`)).text())?.[1];
     assert.match(await typeOf(origin + script), /javascript/, 'the app is served');
+    assert.match(await (await fetch(`${origin}/api/openapi.json`)).text(), /api\/products/);
     await use(origin);
   } finally {
     child.kill();
