@@ -1,4 +1,5 @@
 import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { CATEGORY_IDS } from '@toptan/contract/categories';
 import { SHIPMENT_STATUSES } from '@toptan/contract/order';
@@ -8,6 +9,7 @@ import { SIGN_INS } from '../../src/demo/people';
 import { seedOnce } from '../../src/demo/seed';
 import { demoEnvironment, SAMPLE_IBAN } from '../../src/demo/settings';
 import { VOUCHER_CODES } from '../../src/demo/vouchers';
+import { demoUrl } from '../../src/demo/welcome';
 import { auditOrders } from '../../src/orders/audit';
 import { auditSelling } from '../../src/selling/audit';
 import { readSettings } from '../../src/settings';
@@ -85,4 +87,12 @@ test('toptan demo recovers from an interrupted seeding, and keeps what was done 
   expect(readdirSync(TOPTAN_DATA)).toEqual(['demo']);
   expect(existsSync(join(TOPTAN_DATA, 'demo', 'toptan.sqlite'))).toBe(true);
   expect((await startAndPost('/auth/login')).ok).toBe(true);
+});
+
+test('it gives an address that a phone can reach when it listens everywhere', () => {
+  const external = Object.values(networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal);
+  expect(demoUrl('http://127.0.0.1:3000', '0.0.0.0')).toBe(`http://${external[0]?.address ?? '127.0.0.1'}:3000`);
+  expect(demoUrl('http://[::1]:3000', '::1')).toBe('http://[::1]:3000');
 });

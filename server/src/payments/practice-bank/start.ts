@@ -1,5 +1,5 @@
 import type { AddressInfo } from 'node:net';
-import { networkInterfaces } from 'node:os';
+import { reachableHost } from '../../reachable-host';
 import { newToken } from '../../tokens';
 import type { BankAccess } from '../settings';
 import { buildPracticeBank } from './app';
@@ -21,11 +21,6 @@ export interface PracticeBank {
 }
 
 const LOOPBACK = '127.0.0.1';
-
-const localNetworkAddress = (): string =>
-  Object.values(networkInterfaces())
-    .flat()
-    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal)?.address ?? LOOPBACK;
 
 /** Starts a bank that moves no money on a free port, for the demo and the tests. Its secrets are new each time. */
 export async function startPracticeBank({
@@ -49,7 +44,7 @@ export async function startPracticeBank({
   return {
     environment: {
       ...merchant,
-      TOPTAN_BANK_GATEWAY_URL: `${originAt(publicHost ?? (isEverywhere ? localNetworkAddress() : host))}/gateway`,
+      TOPTAN_BANK_GATEWAY_URL: `${originAt(publicHost ?? reachableHost(host))}/gateway`,
       TOPTAN_BANK_API_URL: `${originAt(isEverywhere ? LOOPBACK : host)}/api`,
     },
     books,
