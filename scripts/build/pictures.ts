@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import { copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { forEachAtOnce } from '../../server/src/at-once';
 import { PICTURE_FOLDER, PICTURE_INDEX } from '../../server/src/demo/pictures';
 import { SAMPLE_STORES } from '../../server/src/demo/stock/stores';
 import { photoFolder } from '../../server/src/photos/storage';
@@ -23,11 +24,9 @@ if (!existsSync(stamp)) {
   mkdirSync(PICTURE_FOLDER, { recursive: true });
   const storage = photoFolder(PICTURE_FOLDER);
   const names: Record<string, string> = {};
-  const waiting = pictures.values();
-  const work = async (): Promise<void> => {
-    for (const picture of waiting) names[picture] = await storage.save(await composePhoto(picture));
-  };
-  await Promise.all(Array.from({ length: AT_ONCE }, work));
+  await forEachAtOnce(AT_ONCE, pictures, async (picture) => {
+    names[picture] = await storage.save(await composePhoto(picture));
+  });
   writeFileSync(PICTURE_INDEX, JSON.stringify(names));
   copyFileSync(join(SOURCES, 'LICENSE.txt'), join(PICTURE_FOLDER, 'LICENSE.txt'));
   writeFileSync(stamp, '');

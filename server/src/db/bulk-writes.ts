@@ -1,5 +1,5 @@
 import { sql, type Insertable, type InsertQueryBuilder, type InsertResult, type RawBuilder } from 'kysely';
-import { isPostgres, type Connection, type Db } from './connect';
+import { isPostgres, type Db } from './connect';
 import type { Tables } from './tables';
 
 /** Rows for a table, of which `columns` are written. */
@@ -47,35 +47,29 @@ export function insertMany<Table extends keyof Tables>(
     .expression(selectRows(db, table, columns, rows));
 }
 
-const insertion = <Column extends string>(
-  { db }: Connection,
-  { table, columns, rows }: Rows<Column>,
-): RawBuilder<unknown> =>
+const insertion = <Column extends string>(db: Db, { table, columns, rows }: Rows<Column>): RawBuilder<unknown> =>
   sql`insert into ${sql.id(table)} (${listOf(columns)}) ${selectRows(db, table, columns, rows)}`;
 
-export async function insertRows<Column extends string>(into: Connection, given: Rows<Column>): Promise<void> {
-  if (given.rows.length > 0) await insertion(into, given).execute(into.db);
+export async function insertRows<Column extends string>(db: Db, given: Rows<Column>): Promise<void> {
+  if (given.rows.length > 0) await insertion(db, given).execute(db);
 }
 
 /** Returns the new ids, in the order of the rows. */
-export async function insertNumberedRows<Column extends string>(
-  into: Connection,
-  given: Rows<Column>,
-): Promise<number[]> {
+export async function insertNumberedRows<Column extends string>(db: Db, given: Rows<Column>): Promise<number[]> {
   if (given.rows.length === 0) return [];
-  const { rows } = await sql<{ id: number }>`${insertion(into, given)} returning id`.execute(into.db);
+  const { rows } = await sql<{ id: number }>`${insertion(db, given)} returning id`.execute(db);
   // Ids are given in the order of the rows, but may come back in any.
   return rows.map((row) => row.id).sort((a, b) => a - b);
 }
 
 /** Gives each row, found by its id, its own values in one statement. */
 export async function updateRows<Column extends string>(
-  into: Connection,
+  db: Db,
   { table, columns, rows }: Rows<Column, { id: number }>,
 ): Promise<void> {
   if (rows.length === 0) return;
-  const given = selectRows<Column | 'id'>(into.db, table, ['id', ...columns], rows);
+  const given = selectRows<Column | 'id'>(db, table, ['id', ...columns], rows);
   const settings = columns.map((name) => sql`${sql.id(name)} = given.${sql.id(name)}`);
   await sql`update ${sql.id(table)} set ${sql.join(settings)}
-    from (${given}) as given where ${sql.id(table)}.id = given.id`.execute(into.db);
+    from (${given}) as given where ${sql.id(table)}.id = given.id`.execute(db);
 }

@@ -102,7 +102,7 @@ export class CatalogueImport {
         const changes = await this.changesFor(trx, batch, engine === 'postgres');
         this.refuseFaults('The catalogue changed meanwhile, and the import stopped part way. Run it again.');
         for (const change of changes) count(tally, change);
-        await writeChanges({ db: trx, engine }, changes, this.finder.storeIds, now());
+        await writeChanges(trx, changes, this.finder.storeIds, now());
         for (const { listed, id } of changes) this.finder.claim(listed, id);
       });
       onProgress((done += batch.length), this.pending.length);

@@ -2,6 +2,7 @@ import { mkdtemp, readFile, realpath, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { isAbsolute, join, relative, resolve, sep } from 'node:path';
 import { MAX_PHOTO_BYTES } from '@toptan/contract/listing';
+import { forEachAtOnce } from '../at-once';
 import { photoFolder, type PhotoStorage } from '../photos/storage';
 import { Refusal } from '../refusal';
 import { BadLine, quoted, type Fault } from './faults';
@@ -70,18 +71,14 @@ export class ListedPhotos {
 
   private async forEachName(work: (name: string) => Promise<string>): Promise<Map<string, string>> {
     const results = new Map<string, string>();
-    const waiting = this.linesByName.entries();
-    const takeTurns = async (): Promise<void> => {
-      for (const [name, lines] of waiting) {
-        try {
-          results.set(name, await work(name));
-        } catch (error) {
-          if (!(error instanceof BadLine)) throw error;
-          for (const line of lines) this.faults.push({ line, cause: error.message });
-        }
+    await forEachAtOnce(AT_ONCE, this.linesByName, async ([name, lines]) => {
+      try {
+        results.set(name, await work(name));
+      } catch (error) {
+        if (!(error instanceof BadLine)) throw error;
+        for (const line of lines) this.faults.push({ line, cause: error.message });
       }
-    };
-    await Promise.all(Array.from({ length: AT_ONCE }, takeTurns));
+    });
     return results;
   }
 }

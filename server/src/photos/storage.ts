@@ -1,6 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { rename, writeFile } from 'node:fs/promises';
+import { rename, utimes, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { photoPath, thumbnailPath } from '@toptan/contract/catalogue';
 
@@ -16,15 +15,23 @@ async function writeWhole(path: string, bytes: Buffer): Promise<void> {
   await rename(draft, path);
 }
 
+/** Dates a file anew, so that pruning spares it. False if it isn't there, or is another user's. */
+const renew = (path: string): Promise<boolean> =>
+  utimes(path, new Date(), new Date()).then(
+    () => true,
+    () => false,
+  );
+
 export const photoFolder = (folder: string): PhotoStorage => ({
   async save(original) {
     const name = createHash('sha256').update(original).digest('hex').slice(0, 24);
     const photoFile = join(folder, basename(photoPath(name)));
-    if (existsSync(photoFile)) return name;
+    const thumbnailFile = join(folder, basename(thumbnailPath(name)));
+    if ((await renew(photoFile)) && (await renew(thumbnailFile))) return name;
     // Loaded here, since most commands store no photo and start sooner without sharp.
     const { renderPhoto } = await import('./render');
     const { photo, thumbnail } = await renderPhoto(original);
-    await writeWhole(join(folder, basename(thumbnailPath(name))), thumbnail);
+    await writeWhole(thumbnailFile, thumbnail);
     await writeWhole(photoFile, photo);
     return name;
   },

@@ -1,5 +1,7 @@
+import { existsSync } from 'node:fs';
 import { copyFile, open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { forEachAtOnce } from '../at-once';
 
 // A backup is a folder laid out like TOPTAN_DATA: toptan.sqlite and photos/.
 
@@ -11,17 +13,23 @@ export async function flush(path: string): Promise<void> {
 
 const COPIES_AT_ONCE = 32;
 
-/** Returns how many files it copied. */
-export async function copyPhotos(from: string, to: string): Promise<number> {
-  const names = (await readdir(from)).filter((name) => name.endsWith('.webp'));
-  const waiting = names.values();
-  const copyWaiting = async (): Promise<void> => {
-    for (const name of waiting) {
+const photoFilesIn = async (folder: string): Promise<string[]> =>
+  (await readdir(folder)).filter((name) => name.endsWith('.webp'));
+
+/** Copies the photo files that are not yet in `copied`, and adds their names to it. */
+export async function copyPhotos(from: string, to: string, copied = new Set<string>()): Promise<Set<string>> {
+  const names = (await photoFilesIn(from)).filter((name) => !copied.has(name));
+  await forEachAtOnce(COPIES_AT_ONCE, names, async (name) => {
+    try {
       await copyFile(join(from, name), join(to, name));
-      await flush(join(to, name));
+    } catch (error) {
+      const wasPruned = (error as NodeJS.ErrnoException).code === 'ENOENT' && !existsSync(join(from, name));
+      if (wasPruned) return;
+      throw error;
     }
-  };
-  await Promise.all(Array.from({ length: COPIES_AT_ONCE }, copyWaiting));
+    await flush(join(to, name));
+    copied.add(name);
+  });
   await flush(to);
-  return names.length;
+  return copied;
 }

@@ -36,15 +36,17 @@ export async function backUp(market: Marketplace, folder: string): Promise<{ pho
   await mkdir(dirname(folder), { recursive: true });
   const draft = await mkdtemp(`${folder}.part-`);
   try {
+    const [photos, savedPhotos] = [photoFolderIn(market.settings.TOPTAN_DATA), photoFolderIn(draft)];
+    await mkdir(savedPhotos);
+    // Photos are copied before the snapshot, as one may be pruned after it, and again after, as one may be new.
+    const copied = await copyPhotos(photos, savedPhotos);
     await (market.engine === 'sqlite' ? snapshotSqlite : snapshotPostgres)(market, sqliteFileIn(draft));
     await flush(sqliteFileIn(draft));
-    // After the database: a photo is stored before a row names it and is never deleted, so none can be missing.
-    await mkdir(photoFolderIn(draft));
-    const photoFiles = await copyPhotos(photoFolderIn(market.settings.TOPTAN_DATA), photoFolderIn(draft));
+    await copyPhotos(photos, savedPhotos, copied);
     await flush(draft);
     await rename(draft, folder);
     await flush(dirname(folder));
-    return { photoFiles };
+    return { photoFiles: copied.size };
   } finally {
     await rm(draft, { recursive: true, force: true });
   }

@@ -36,4 +36,18 @@ export const upkeepCommands: Commands = (program, io) => {
       const restored = await restore(await io.market(), resolve(folder));
       report(io, restored, `Restored the database and ${restored.photoFiles} photo files.`);
     });
+
+  program
+    .command('photo')
+    .description('look after the photo folder')
+    .command('prune')
+    .description('count the photo files that no product uses, leaving out those uploaded in the last week')
+    .option('--delete', 'delete them')
+    .action(async ({ delete: deleted = false }: { delete?: boolean }) => {
+      const { prunePhotos } = await import('../photos/prune');
+      const { files, bytes } = await prunePhotos(await io.market(), deleted);
+      const unused = `${files} unused photo files (${(bytes / 2 ** 20).toFixed(1)} MB)`;
+      const advice = files > 0 ? ' Add --delete to delete them.' : '';
+      report(io, { files, bytes, deleted }, deleted ? `Deleted ${unused}.` : `Found ${unused}.${advice}`);
+    });
 };

@@ -42,14 +42,14 @@ export async function restore(market: Marketplace, folder: string): Promise<{ ph
       await migrate(source);
       const tables = await dataTablesOf(source.db);
       await refuseUnlessEmpty(market.db, tables);
-      const photoFiles = await copyPhotos(photoFolderIn(folder), photoFolderIn(market.settings.TOPTAN_DATA));
+      const copied = await copyPhotos(photoFolderIn(folder), photoFolderIn(market.settings.TOPTAN_DATA));
       await market.db.transaction().execute(async (trx) => {
         await refuseUnlessEmpty(trx, tables);
         await copyRows(tables, source.db, trx);
         if (market.engine === 'postgres') await advanceIds(trx, tables);
       });
       if (market.engine === 'postgres') await sql`analyze`.execute(market.db);
-      return { photoFiles };
+      return { photoFiles: copied.size };
     } finally {
       await source.db.destroy();
     }

@@ -1,25 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { CatalogueImport } from '../../src/importing/catalogue-import';
+import { tryOrder } from '../support/orders';
 import { startServer } from '../support/server';
 import { startImporting } from './lists';
 
 const order = (server, lines) =>
-  server.post(
-    '/orders',
-    {
-      lines: lines.map(([variantId, qty]) => ({ variantId: String(variantId), qty })),
-      contact: { name: 'Ayşe Kaya', email: `${randomUUID()}@example.com` },
-      address: {
-        recipient: 'Ayşe Kaya',
-        phone: `0532${String(1e6 + lines[0][0])}`,
-        province: 'İzmir',
-        district: 'Konak',
-        street: 'Deneme Sokak 1',
-      },
-      paymentMethod: 'transfer',
-    },
-    { 'idempotency-key': randomUUID() },
+  tryOrder(
+    server,
+    lines.map(([id, qty]) => [{ id }, qty]),
   );
 
 const longList = (row) => [

@@ -14,11 +14,11 @@ export async function addProduct(
   store,
   { price = 100, stock = 10, variants = [{ price, stock }], ...columns } = {},
 ) {
-  const { title = 'Çay Bardağı' } = columns;
+  const { title = 'Çay Bardağı', brand = '' } = columns;
   const defaults = { categoryId: 'kitchenware', dispatchDays: 2, createdAt: market.now() };
   const product = await market.db
     .insertInto('products')
-    .values({ ...defaults, ...columns, storeId: store.id, title, titleKey: nameKey(title) })
+    .values({ ...defaults, ...columns, storeId: store.id, title, titleKey: nameKey(title), brandKey: nameKey(brand) })
     .returningAll()
     .executeTakeFirstOrThrow();
   const rows = await market.db

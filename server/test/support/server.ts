@@ -6,7 +6,7 @@ import { readSettings } from '../../src/settings';
 import { scratchEnvironment } from './database';
 
 /** Friday 8 January 2027, 10:00 in Istanbul. */
-export const TEST_START = Date.parse('2027-01-08T10:00:00+03:00');
+const TEST_START = Date.parse('2027-01-08T10:00:00+03:00');
 
 export const TRANSFER_SETTINGS = {
   TOPTAN_IBAN: 'TR330006100519786457841326',

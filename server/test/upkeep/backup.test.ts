@@ -1,23 +1,27 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { dataTablesOf } from '../../src/upkeep/table-layout';
 import { scratchFolder } from '../support/database';
 import { addVoucher, deliveredOrder, paidOrder, placeOrder } from '../support/orders';
 import { addMember, addProduct, addStore } from '../support/seed';
 import { startServer } from '../support/server';
+import { picture } from '../support/uploads';
 
 const ON_SQLITE = { DATABASE_URL: '' };
 
+const description = '{"ölçü": 1/2"}\\\n\t🔧 null';
+
 async function tradingServer() {
   const server = await startServer({ onDisk: true });
-  const picture = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } })
-    .png()
-    .toBuffer();
-  const photos = JSON.stringify([await server.market.photos.save(picture)]);
-  const { variants } = await addProduct(server, await addStore(server), { photos, stock: 500 });
+  const photos = JSON.stringify([await server.market.photos.save(await picture().toBuffer())]);
+  const { variants } = await addProduct(server, await addStore(server), {
+    photos,
+    stock: 500,
+    sku: '007',
+    description,
+  });
   const rows = Array.from({ length: 2500 }, (_, n) => ({
     productId: variants[0].productId,
     optionLabel: `${n}`,
