@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { syncCart } from '@/lib/cart-sync';
 import { useCart } from '@/stores/cart';
 import { addMember, currentAddress, openApp, setAirplaneMode, signInAs, withMarketplace } from './support/app';
 import { cartOf, confirmationShown, ordersFor, reachReview, startCart } from './support/buying';
@@ -14,7 +15,7 @@ afterAll(() => bank.stop());
 const server = withMarketplace(bankSettings);
 
 async function openCardPage() {
-  const product = await startCart(server);
+  const product = await startCart(server, { stock: 1 });
   await reachReview(/^Card/);
   await press('Place order');
   return { product, page: await screen.findByTestId('card-page') };
@@ -95,10 +96,11 @@ test('a bank that never decides does not keep the buyer out of Checkout', async 
   const { page, product } = await openCardPage();
   await payWith('pending', page);
   await press('Close');
+  await act(syncCart);
   await press('Cancel order');
   await press('Yes, cancel');
   await screen.findByText(/cancelled before the bank answered/);
-  expect(screen.getByRole('button', { name: 'Place order' })).toBeEnabled();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Place order' })).toBeEnabled());
   expect(await ordersFor(server, product)).toMatchObject([{ paymentState: 'failed' }]);
 });
 

@@ -4,6 +4,7 @@ import type { CardOutcome } from '@toptan/contract/payment';
 import { useEffect, useEffectEvent } from 'react';
 import { checkCardPayment } from '@/api/endpoints/checkout';
 import { refusalIn } from '@/api/failure';
+import { syncCart } from '@/lib/cart-sync';
 import { finishCheckout } from '@/lib/place-order';
 import { NOT_SAVED } from '@/lib/server-data';
 import { closeCard, type OpenCardPayment } from '@/stores/checkout';
@@ -38,6 +39,8 @@ export function useCardCheck({ orderId, lines }: OpenCardPayment, check: CardChe
   const close = useEffectEvent(() => {
     if (verdict) check.onVerdict(verdict);
     if (verdict === 'paid') finishCheckout(lines);
+    // The cart may have seen the stock while this order held it.
+    else void syncCart();
     closeCard(orderId);
   });
   useEffect(() => {

@@ -15,8 +15,8 @@ export const cartOf = async (member) => (await member.get('/cart')).body.lines.m
 export const confirmationShown = () => waitFor(() => expect(currentAddress()).toMatch(/^\/order\/\d+\?placed=1/));
 
 /** Opens the app and ends in the cart, with one drill of ₺100 in it. */
-export async function startCart(server) {
-  const product = await addProduct(server, await addStore(server), { title: 'Matkap' });
+export async function startCart(server, { stock = 10 } = {}) {
+  const product = await addProduct(server, await addStore(server), { title: 'Matkap', stock });
   openApp(`/product/${product.id}`);
   await press('Add to cart');
   await press('In cart: 1');

@@ -23,7 +23,7 @@ export function CartRow({ line }: { line: OfferedLine }): ReactNode {
         <Pressable
           role="link"
           onPress={() => router.push(`/product/${offer.productId}?variant=${offer.variantId}`)}
-          className="flex-1 flex-row items-center gap-3 active:opacity-60"
+          className="flex-1 flex-row items-start gap-3 active:opacity-60"
         >
           <ProductPicture photo={offer.photo} categoryId={offer.categoryId} className="w-16" />
           <RowText title={title} detail={[offer.optionLabel, lira(offer.price)].filter(Boolean).join(' · ')} strong />
@@ -32,7 +32,7 @@ export function CartRow({ line }: { line: OfferedLine }): ReactNode {
       </View>
       <View className="flex-row flex-wrap items-start justify-between gap-x-2">
         <QuantityStepper title={title} qty={qty} stock={stock} onChange={(next) => putLine(lineOf(offer, next))} />
-        <AppText variant="price" className="py-3">
+        <AppText variant="price" className="ml-auto py-3">
           {lira(lineTotal(line))}
         </AppText>
       </View>
