@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { MAX_LINES } from '@toptan/contract/cart';
+import { Pictogram } from '@/components/catalogue/Pictogram';
 import { syncCart } from '@/lib/cart-sync';
 import { putLine, useCart } from '@/stores/cart';
 import { addMember, addProduct, addStore, openApp, setAirplaneMode, signInAs, withMarketplace } from './support/app';
@@ -71,6 +72,12 @@ test.each(['guest', 'member'])("a %s's line is Unavailable while its product is 
   await putOnSale(1);
   expect(await screen.findByRole('button', { name: 'Checkout' })).toBeEnabled();
   expect(screen.queryByText('Unavailable')).toBeNull();
+});
+
+test("a line without a photo shows its category's pictogram", async () => {
+  await startCart(server);
+  const basket = within(await screen.findByTestId('store-basket'));
+  expect(basket.UNSAFE_getByType(Pictogram).props.categoryId).toBe('kitchenware');
 });
 
 test('a full cart takes no further product, and says so', async () => {

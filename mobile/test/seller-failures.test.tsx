@@ -54,6 +54,17 @@ test('a quick edit keeps its figures through a failure and a lost signal', async
   expect(await ownProducts()).toMatchObject([{ variants: [{ price: 89.5, stock: 12 }] }]);
 });
 
+test('a price of 0 and a stock below 0 are refused on their fields', async () => {
+  openApp('/seller/products');
+  await press(/10 in stock/);
+  await type('Price (₺)', '0');
+  await type('Stock', '-1');
+  await press('Save');
+  await screen.findByText('Must be greater than 0');
+  expect(screen.getByText('Enter a whole number, in digits only')).toBeOnTheScreen();
+  expect(await ownProducts()).toMatchObject([{ variants: [{ price: 100, stock: 10 }] }]);
+});
+
 test('a new product whose answer was lost is added once', async () => {
   openApp('/seller/product/new');
   await type('Title', 'Çelik Termos');
