@@ -30,9 +30,7 @@ export class Checkpointer {
   }
 
   afterCommit(): void {
-    if (this.isBusy || this.handle.file.memory) return;
-    const state = this.handle.prepare('pragma wal_checkpoint(noop)').get() as { log: number; checkpointed: number };
-    if (state.log - state.checkpointed < BACKLOG.usual) return;
+    if (this.isBusy || this.backlog() < BACKLOG.usual) return;
     this.isBusy = true;
     (this.thread ??= this.start()).postMessage('checkpoint');
   }
@@ -42,6 +40,16 @@ export class Checkpointer {
     thread?.ref();
     thread?.postMessage('close');
     if (thread) await once(thread, 'exit').catch(() => undefined);
+  }
+
+  /** Never throws, since the commit before it has succeeded whatever happens here. */
+  private backlog(): number {
+    try {
+      const state = this.handle.prepare('pragma wal_checkpoint(noop)').get() as { log: number; checkpointed: number };
+      return state.log - state.checkpointed;
+    } catch {
+      return 0;
+    }
   }
 
   private start(): Worker {

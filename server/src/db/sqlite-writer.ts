@@ -118,7 +118,7 @@ export class Writer {
       return await work();
     } finally {
       endTurn();
-      if (this.handle.file.open) this.checkpointer.afterCommit();
+      this.checkpointer.afterCommit();
     }
   }
 

@@ -1,6 +1,9 @@
+import { existsSync, statSync } from 'node:fs';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
-import { POSTGRES_URL } from '../support/database';
+import { openMarketplace, sqliteFileIn } from '../../src/marketplace';
+import { readSettings } from '../../src/settings';
+import { POSTGRES_URL, scratchFolder } from '../support/database';
 import { addStore } from '../support/seed';
 import { startServer } from '../support/server';
 
@@ -80,6 +83,18 @@ it.skipIf(POSTGRES_URL).each([
 
   expect(outcomes.map((outcome) => outcome.status)).toEqual(['rejected', 'rejected']);
   expect(await storeNames(server)).toEqual(['C']);
+});
+
+it("copies SQLite's log into the database meanwhile, and leaves none behind", async () => {
+  const folder = scratchFolder();
+  const market = await openMarketplace(readSettings({ TOPTAN_DATA: folder }));
+  const bytes = 6_000_000;
+
+  await addStore({ market }, { payoutIban: 'x'.repeat(bytes) });
+
+  await expect.poll(() => statSync(sqliteFileIn(folder)).size, { timeout: 20_000 }).toBeGreaterThan(bytes);
+  await market.db.destroy();
+  expect(existsSync(`${sqliteFileIn(folder)}-wal`)).toBe(false);
 });
 
 it('reads on after a newer server has added a column', async () => {
