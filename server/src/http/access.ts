@@ -30,15 +30,19 @@ export function sellerOf(request: FastifyRequest): Seller {
   return { ...member, storeId };
 }
 
+async function admit(request: FastifyRequest, db: Db, access: Access): Promise<void> {
+  const token = bearerTokenOf(request);
+  if (token === undefined && access === 'guest') return;
+  request.member = token === undefined ? undefined : await memberOfToken(db, token);
+  (access === 'seller' ? sellerOf : memberOf)(request);
+}
+
 /** Every route needs a signed-in member unless its contract says otherwise. */
 export function guardAccess(api: FastifyInstance, db: Db): void {
   api.decorateRequest('member', undefined);
-  api.addHook('onRequest', async (request) => {
+  api.addHook('onRequest', (request, _reply, done) => {
     const access = request.routeOptions.config.access ?? 'member';
-    if (access === 'public') return;
-    const token = bearerTokenOf(request);
-    if (token === undefined && access === 'guest') return;
-    request.member = token === undefined ? undefined : await memberOfToken(db, token);
-    (access === 'seller' ? sellerOf : memberOf)(request);
+    if (access === 'public') done();
+    else admit(request, db, access).then(() => done(), done);
   });
 }

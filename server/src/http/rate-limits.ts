@@ -42,7 +42,8 @@ const WRITES_PER_MINUTE = 1200;
 
 export function limitWrites(api: FastifyInstance, connection: Connection): void {
   const writes = rateLimit(connection, 'writes', WRITES_PER_MINUTE, 60);
-  api.addHook('onRequest', async (request) => {
-    if (request.method !== 'GET' && request.method !== 'HEAD') await writes.spend(request.ip);
+  api.addHook('onRequest', (request, _reply, done) => {
+    if (request.method === 'GET' || request.method === 'HEAD') done();
+    else writes.spend(request.ip).then(() => done(), done);
   });
 }

@@ -1,5 +1,5 @@
 import { report, table, type Commands } from '../cli/console';
-import { addSynonyms, listSynonyms, removeSynonyms, type SynonymGroup } from './synonyms';
+import type { SynonymGroup } from './synonyms';
 
 const wireForm = ({ id, phrases }: SynonymGroup): object => ({ id: String(id), phrases });
 const line = ({ phrases }: SynonymGroup): string => phrases.join(' = ');
@@ -12,6 +12,7 @@ export const searchCommands: Commands = (program, io) => {
     .description('make words or quoted phrases find each other')
     .argument('<phrases...>', 'such as: şarjlı akülü')
     .action(async (phrases: string[]) => {
+      const { addSynonyms } = await import('./synonyms');
       const group = await addSynonyms((await io.market()).db, phrases);
       report(io, wireForm(group), `Synonym ${group.id}: ${line(group)}`);
     });
@@ -20,6 +21,7 @@ export const searchCommands: Commands = (program, io) => {
     .command('list')
     .description('list the synonyms')
     .action(async () => {
+      const { listSynonyms } = await import('./synonyms');
       const groups = await listSynonyms((await io.market()).db);
       report(
         io,
@@ -36,6 +38,7 @@ export const searchCommands: Commands = (program, io) => {
     .description('remove a group of synonyms')
     .argument('<id-or-phrase>', 'its id, or one of its phrases')
     .action(async (idOrPhrase: string) => {
+      const { removeSynonyms } = await import('./synonyms');
       const groups = await removeSynonyms((await io.market()).db, idOrPhrase);
       report(io, groups.map(wireForm), groups.map((group) => `Removed: ${line(group)}`).join('\n'));
     });
