@@ -1,7 +1,8 @@
 import { CATEGORY_IDS } from '@toptan/contract/categories';
 import type { BrandCount, FilterChoices } from '@toptan/contract/search';
 import { compareNames, nameKey } from '@toptan/contract/text';
-import { tally, type Filters, type Tally } from './counting';
+import { tally, type Tally } from './counting';
+import type { Filters } from './filtering';
 import { NO_BRAND } from './index/brands';
 import { IN_STOCK, OFFER_SIZE, PRICE, type SearchIndex } from './index/search-index';
 import { Leaders } from './leaders';

@@ -1,8 +1,9 @@
 import type { FilterChoices, SearchPage, SearchQuery } from '@toptan/contract/search';
 import { PAGE_SIZE } from '@toptan/contract/wire';
 import type { BarcodeBearer } from './barcodes';
-import { anyOfferWillDo, offerFinder, tally, type Filters } from './counting';
+import { tally } from './counting';
 import { brandCounts, categoryCounts, filterChoicesOf } from './facets';
+import { anyOfferWillDo, offerFinder, type Filters } from './filtering';
 import type { SearchIndex } from './index/search-index';
 import { matchQuery, REACHES, type Reach } from './matching';
 import { expand } from './query/expand';

@@ -1,5 +1,6 @@
 import type { SortOrder } from '@toptan/contract/search';
-import { anyOfferWillDo, offerFinder, type Filters, type Tally } from './counting';
+import type { Tally } from './counting';
+import { anyOfferWillDo, offerFinder, type Filters } from './filtering';
 import { IN_STOCK, PRICE, type SearchIndex } from './index/search-index';
 import { Leaders } from './leaders';
 import { COST } from './ranking/costs';

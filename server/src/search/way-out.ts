@@ -1,5 +1,6 @@
 import type { FilterName, SearchPage } from '@toptan/contract/search';
-import { tally, type Filters } from './counting';
+import { tally } from './counting';
+import type { Filters } from './filtering';
 import type { SearchIndex } from './index/search-index';
 import type { ExpandedQuery } from './query/expand';
 import { spanOf, withTermReplaced } from './query/terms';

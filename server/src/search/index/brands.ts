@@ -41,6 +41,7 @@ export class Brands {
     const brand = this.intern(spelling);
     brand.products += change;
     brand.spellings.set(spelling, (brand.spellings.get(spelling) ?? 0) + change);
+    if (change > 0 && spelling === brand.name) return brand.id;
     const [commonest] = [...brand.spellings].reduce((a, b) => ((b[1] - a[1] || compareNames(a[0], b[0])) > 0 ? b : a));
     if (commonest.trim() !== brand.name) {
       brand.name = commonest.trim();

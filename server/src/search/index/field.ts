@@ -52,7 +52,8 @@ export class Field {
 
   /** Replaces a product's texts. */
   set(slot: number, texts: string[]): void {
-    const [old, stored] = [this.tokens.get(slot), [] as number[]];
+    const old = this.tokens.get(slot);
+    const stored: number[] = [];
     for (const text of texts) this.encode(text, stored);
     if (old.length === stored.length && old.every((token, place) => token === stored[place])) return;
     const { uses } = this.vocabulary;

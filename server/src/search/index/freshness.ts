@@ -1,5 +1,4 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import { sortOrder } from '@toptan/contract/search';
 import type { Marketplace } from '../../marketplace';
 import { Thesaurus } from '../query/thesaurus';
 import { listSynonyms } from '../synonyms';
@@ -67,7 +66,7 @@ export async function openLiveIndex(market: Marketplace): Promise<LiveIndex> {
   let bookmark = await log.end();
   await reloadProducts(await readProductIds(db));
   await Promise.all([reloadStoreNames(), reloadSynonyms()]);
-  for (const shelf of index.shelves) for (const sort of sortOrder.options) shelf.sortedBy(sort);
+  index.prepare();
 
   const current = sharedRuns(async () => {
     const unseen = await log.since(bookmark);

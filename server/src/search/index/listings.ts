@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { ProductsTable, VariantsTable } from '../../catalogue/tables';
 import { productIsVisible } from '../../catalogue/visibility';
 import type { Db } from '../../db/connect';
@@ -56,12 +56,20 @@ export async function readListings(db: Db, ids: number[]): Promise<Map<number, L
   return listings;
 }
 
+/** So many products' rows fit the database's cache, and are then quick to read in any order. */
+const STRETCH = 20_000;
+
 /**
- * The ids of all products, or of those in the given stores. A word's products mostly share a category, so an index
- * that is filled in this order has them close together in memory.
+ * The ids of all products, or of those in the given stores. A word's products mostly share a category, so within a
+ * stretch they come by category: an index that is filled in this order has them close together in memory.
  */
 export async function readProductIds(db: Db, storeIds?: number[]): Promise<number[]> {
-  const all = db.selectFrom('products').select('id').orderBy('categoryId').orderBy('id');
+  const all = db
+    .selectFrom('products')
+    .select('id')
+    .orderBy(sql`id / ${sql.lit(STRETCH)}`)
+    .orderBy('categoryId')
+    .orderBy('id');
   const rows = await (storeIds ? all.where('storeId', 'in', storeIds) : all).execute();
   return rows.map((row) => row.id);
 }

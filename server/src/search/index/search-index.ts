@@ -1,6 +1,6 @@
 import { meanRating, thumbnailPath } from '@toptan/contract/catalogue';
 import { CATEGORY_IDS, CATEGORY_NAMES } from '@toptan/contract/categories';
-import type { ProductSummary } from '@toptan/contract/search';
+import { sortOrder, type ProductSummary } from '@toptan/contract/search';
 import { photoNamesOf } from '../../catalogue/photo-names';
 import { Thesaurus } from '../query/thesaurus';
 import { COST } from '../ranking/costs';
@@ -80,6 +80,12 @@ export class SearchIndex {
     shelf?.put(slot, true);
     this.columns.versions[slot] = ++this.version;
     for (const touched of [oldShelf, shelf]) if (touched) touched.version = this.version;
+  }
+
+  /** Does the sorting that would otherwise fall on the first searches. */
+  prepare(): void {
+    for (const shelf of this.shelves) for (const sort of sortOrder.options) shelf.sortedBy(sort);
+    this.brands.precedence();
   }
 
   storeNameOf(storeId: number): string {

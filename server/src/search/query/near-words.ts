@@ -42,14 +42,14 @@ function slipOdds(typed: string, meant: string): number {
   return wrong === meant[at + 1] && right === typed[at + 1] && restAgrees(2, 2) ? ODDS.swap : 0;
 }
 
-/** Whether `bits` has at most `count` bits set. */
-function hasAtMost(bits: number, count: number): boolean {
-  for (let cleared = 0; cleared < count; cleared++) bits &= bits - 1;
-  return bits === 0;
+/** The bits that are left when the lowest one or two are cleared. */
+function beyond(bits: number, count: 1 | 2): number {
+  const rest = bits & (bits - 1);
+  return count === 1 ? rest : rest & (rest - 1);
 }
 
 /** The odds of the words that are at most `slips` slips from `typed`. */
-function wordsWithin(vocabulary: Vocabulary, typed: string, slips: number): Map<string, number> {
+function wordsWithin(vocabulary: Vocabulary, typed: string, slips: 1 | 2): Map<string, number> {
   const letters = letterSet(typed);
   const near = new Map<string, number>();
   for (let length = typed.length - slips; length <= typed.length + slips; length++) {
@@ -57,7 +57,7 @@ function wordsWithin(vocabulary: Vocabulary, typed: string, slips: number): Map<
     for (let place = 0; place < keys.length; place++) {
       // Comparing the sets of letters rules out nearly every word without reading it.
       const theirs = letterSets[place]!;
-      if (!hasAtMost(letters & ~theirs, slips) || !hasAtMost(theirs & ~letters, slips)) continue;
+      if (beyond(letters & ~theirs, slips) | beyond(theirs & ~letters, slips)) continue;
       const key = keys[place]!;
       // To Levenshtein a swap is two edits.
       if (key !== typed && distance(typed, key) <= 2) near.set(key, slips === 1 ? slipOdds(typed, key) : 1);

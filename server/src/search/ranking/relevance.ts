@@ -1,9 +1,46 @@
+import type { Columns } from '../index/columns';
 import type { SearchIndex } from '../index/search-index';
 import type { Leaders } from '../leaders';
+import { scratchSlots } from '../scratch';
 import type { Understanding } from '../understanding';
 import { COST } from './costs';
 import { ThingJudge } from './thing';
 import { TitleFit } from './title-fit';
+
+/** Subtracting from the bar rounds, and must not shut out a hit that ties with it. */
+const ROUNDING = 1e-9;
+
+/** The slots that are among `others`, and those that aren't. Both lists are in rising order. */
+function split(slots: Uint32Array, others: Uint32Array): [Uint32Array, Uint32Array] {
+  if (others.length === 0) return [others, slots];
+  const [inside, outside] = [scratchSlots(slots.length), scratchSlots(slots.length)];
+  let shared = 0;
+  for (let place = 0, next = 0; place < slots.length; place++) {
+    const slot = slots[place]!;
+    while (next < others.length - 1 && others[next]! < slot) next++;
+    if (others[next] === slot) inside[shared++] = slot;
+    else outside[place - shared] = slot;
+  }
+  return [inside.subarray(0, shared), outside.subarray(0, slots.length - shared)];
+}
+
+/** What a product costs for its category and its title's length. */
+const shapeCost = ({ categories, titleLengths }: Columns, categoryCosts: Float64Array, slot: number): number =>
+  categoryCosts[categories[slot]!]! + COST.perTitleWord * titleLengths[slot]!;
+
+/** The last place before `end` whose product may cost no more than `bar`, as far as is known without its title. */
+function lastRival(
+  columns: Columns,
+  categoryCosts: Float64Array,
+  slots: Uint32Array,
+  end: number,
+  bar: number,
+): number {
+  let place = end - 1;
+  while (place >= 0 && columns.standings[slots[place]!]! + shapeCost(columns, categoryCosts, slots[place]!) > bar)
+    place--;
+  return place;
+}
 
 /** Offers the hits with their costs. `standingOf` is given if a filter has a say in which variant is shown. */
 export function offerByRelevance(
@@ -21,20 +58,22 @@ export function offerByRelevance(
   // The more words a buyer types, the less is left to guess.
   const guessWeight = alone ? 1 : COST.guessWeightForPhrases;
 
-  const { standings, categories, titleLengths } = index.columns;
-  const { categoryCosts } = thing;
-  const { perTitleWord } = COST;
-  // From the end, where the newest products are: they win ties, so the bar is soon hard to pass.
-  for (let place = hits.length - 1, next = cheaper.length - 1; place >= 0; place--) {
-    const slot = hits[place]!;
-    // First all that is known without reading the title. Only a hit that can still make the page is then read.
-    const known =
-      (standingOf ? standingOf(slot) : standings[slot]!) +
-      (guessWeight * categoryCosts[categories[slot]!]! + perTitleWord * titleLengths[slot]!);
-    if (known > leaders.bar) continue;
-    while (next >= 0 && cheaper[next]! > slot) next--;
-    if (known + floor > leaders.bar && (next < 0 || cheaper[next] !== slot)) continue;
-    const fitted = known + fit.measure(slot);
-    if (fitted <= leaders.bar) leaders.offer(slot, fitted + guessWeight * thing.titleCost());
+  const { columns } = index;
+  const categoryCosts = thing.categoryCosts.map((cost) => guessWeight * cost);
+  /** Only a hit that can still make the page has its title read. */
+  function offer(slots: Uint32Array, leastFitCost: number): void {
+    // From the end, where the newest products are: they win ties, so the bar is soon hard to pass.
+    for (let place = slots.length; leaders.bar >= leastFitCost;) {
+      place = lastRival(columns, categoryCosts, slots, place, leaders.bar - leastFitCost + ROUNDING);
+      if (place < 0) return;
+      const slot = slots[place]!;
+      const standing = standingOf ? standingOf(slot) : columns.standings[slot]!;
+      const fitted = standing + shapeCost(columns, categoryCosts, slot) + fit.measure(slot);
+      const cost = fitted > leaders.bar ? fitted : fitted + guessWeight * thing.titleCost();
+      if (cost <= leaders.bar) leaders.offer(slot, cost);
+    }
   }
+  const [finished, others] = split(hits, cheaper);
+  offer(finished, 0);
+  offer(others, floor);
 }

@@ -26,7 +26,7 @@ export class ThingJudge {
   /** Words that close a compound with the query's noun in some title, in all their forms: uç, ucu, uçlu for matkap. */
   private readonly accessories = new Set<number>();
   /** By place in CATEGORY_IDS: the fewer of the best matches a category has, the more it costs. */
-  readonly categoryCosts: number[];
+  readonly categoryCosts: Float64Array;
 
   /** Learns from a sample of the matches what the noun's accessories are, and where the best matches are filed. */
   constructor(
@@ -36,7 +36,7 @@ export class ThingJudge {
   ) {
     const { vocabulary, columns } = index;
     this.roleOf = roleFinder(vocabulary);
-    const votes = CATEGORY_IDS.map(() => 0);
+    const votes = new Float64Array(CATEGORY_IDS.length);
     const governors = new Map<number, number>();
     const sample = sampleOf(index, matches, SAMPLE_SIZE);
     for (let place = 0; place < sample.length; place++) {

@@ -30,6 +30,8 @@ export class TitleFit {
   private readonly cuesByWord: Int32Array;
   private readonly missCosts: number[] = [];
   private readonly head: number;
+  /** No reading costs less, so a lone term that is found at this cost needs no further look. */
+  private readonly leastCost: number;
   private readonly costs: Float64Array;
   private readonly ends: Int32Array;
 
@@ -45,6 +47,7 @@ export class TitleFit {
     }
     const ranked = terms.slice(0, this.missCosts.length);
     this.head = ranked.findLastIndex((term) => !term.hasNumber && !term.optional);
+    this.leastCost = Math.min(...this.cues.map((cue) => cue.cost));
     this.costs = new Float64Array(ranked.length);
     this.ends = new Int32Array(ranked.length);
   }
@@ -105,6 +108,7 @@ export class TitleFit {
           this.headEnd = end;
           this.wordsBeforeHead = at - starts[slot]!;
         }
+        if (terms === 1 && cost === this.leastCost) return cost;
         if (cost < costs[term]!) costs[term] = cost;
         ends[term] = end;
       }
