@@ -25,12 +25,10 @@ export interface ProductsTable {
   /** The store's own code. */
   sku: string | null;
   title: string;
-  /** `nameKey(title)`. */
-  titleKey: string;
+  /** `findKeyOf(product)`. */
+  findKey: string;
   /** Empty when there is none. */
   brand: Generated<string>;
-  /** `nameKey(brand)`. */
-  brandKey: Generated<string>;
   description: Generated<string>;
   /** A JSON array of names in the photo storage. */
   photos: Generated<string>;

@@ -1,5 +1,5 @@
-import { nameKey } from '@toptan/contract/text';
 import { sql, type Selectable } from 'kysely';
+import { findKeyOf } from '../catalogue/find-key';
 import type { ProductsTable } from '../catalogue/tables';
 import { insertNumberedRows, insertRows, updateRows } from '../db/bulk-writes';
 import type { Connection, Db, Engine } from '../db/connect';
@@ -59,12 +59,11 @@ export async function readStored(db: Db, ids: number[], lock = false): Promise<M
   return new Map(products.map((product) => [product.id, { ...product, variants: byProduct.get(product.id) ?? [] }]));
 }
 
-const WRITTEN_COLUMNS = [...PRODUCT_COLUMNS, 'titleKey', 'brandKey'] as const;
+const WRITTEN_COLUMNS = [...PRODUCT_COLUMNS, 'findKey'] as const;
 
-const withKeys = (values: ProductValues): ProductValues & { titleKey: string; brandKey: string } => ({
+const withFindKey = (values: ProductValues): ProductValues & { findKey: string } => ({
+  findKey: findKeyOf(values),
   ...values,
-  titleKey: nameKey(values.title),
-  brandKey: nameKey(values.brand),
 });
 
 /** Writes the changes, and gives those of new products their `id`. */
@@ -77,7 +76,7 @@ export async function writeChanges(
   await updateRows(trx, {
     table: 'products',
     columns: WRITTEN_COLUMNS,
-    rows: changes.flatMap(({ id, values }) => (id !== undefined && values ? [{ ...withKeys(values), id }] : [])),
+    rows: changes.flatMap(({ id, values }) => (id !== undefined && values ? [{ ...withFindKey(values), id }] : [])),
   });
   await updateRows(trx, {
     table: 'variants',
@@ -90,7 +89,7 @@ export async function writeChanges(
     table: 'products',
     columns: [...WRITTEN_COLUMNS, 'storeId', 'createdAt'],
     rows: added.flatMap(({ listed: { store, createdAt = now }, values }) =>
-      values ? [{ ...withKeys(values), storeId: storeIds.get(store), createdAt }] : [],
+      values ? [{ ...withFindKey(values), storeId: storeIds.get(store), createdAt }] : [],
     ),
   });
   added.forEach((change, index) => (change.id = ids[index]));

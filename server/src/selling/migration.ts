@@ -3,7 +3,7 @@ import { numberedTable, type Migration } from '../db/schema-builder';
 
 export const createSellingTables: Migration = async (db, engine) => {
   // Holds all that a seller's search reads, so that it needn't visit the rows.
-  await sql`create index "productsByStore" on products ("storeId", id, "titleKey", "brandKey", sku)`.execute(db);
+  await sql`create index "productsByStore" on products ("storeId", id, "findKey")`.execute(db);
   await sql`create index "variantsByBarcode" on variants (barcode) where barcode is not null`.execute(db);
 
   await db.schema

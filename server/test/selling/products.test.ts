@@ -212,6 +212,7 @@ describe("the store's list", () => {
     ['ISITICI su', ['Su Isıtıcı']],
     ['arcelik isit', ['Su Isıtıcı']],
     ['ky-12', ['Su Isıtıcı']],
+    ['KY-120 su', ['Su Isıtıcı']],
     ['8691', ['Su Isıtıcı']],
     ['8692', ['%100 Pamuk Bez']],
     ['%', ['%100 Pamuk Bez']],
@@ -222,7 +223,6 @@ describe("the store's list", () => {
     await addProduct(server, store, {
       title: 'Su Isıtıcı',
       brand: 'ARÇELİK',
-      brandKey: 'arcelik',
       sku: 'KY-120',
       barcode: '8691',
       active: 0,

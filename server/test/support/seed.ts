@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toKurus } from '@toptan/contract/money';
-import { nameKey } from '@toptan/contract/text';
 import { openSession } from '../../src/accounts/sessions';
+import { findKeyOf } from '../../src/catalogue/find-key';
 import { insertStore } from '../../src/catalogue/stores';
 
 /** An active store: shipping is ₺49.90, and free from ₺500. */
@@ -14,11 +14,17 @@ export async function addProduct(
   store,
   { price = 100, stock = 10, variants = [{ price, stock }], ...columns } = {},
 ) {
-  const { title = 'Çay Bardağı', brand = '' } = columns;
+  const { title = 'Çay Bardağı' } = columns;
   const defaults = { categoryId: 'kitchenware', dispatchDays: 2, createdAt: market.now() };
   const product = await market.db
     .insertInto('products')
-    .values({ ...defaults, ...columns, storeId: store.id, title, titleKey: nameKey(title), brandKey: nameKey(brand) })
+    .values({
+      ...defaults,
+      ...columns,
+      storeId: store.id,
+      title,
+      findKey: findKeyOf({ ...columns, title }),
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
   const rows = await market.db

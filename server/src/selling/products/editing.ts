@@ -2,6 +2,7 @@ import { DEFAULT_DISPATCH_DAYS } from '@toptan/contract/listing';
 import type { ProductForm, VariantForm } from '@toptan/contract/product-form';
 import { nameKey } from '@toptan/contract/text';
 import type { Selectable, Updateable } from 'kysely';
+import { findKeyOf } from '../../catalogue/find-key';
 import type { ProductsTable } from '../../catalogue/tables';
 import type { Db } from '../../db/connect';
 import type { Marketplace } from '../../marketplace';
@@ -11,10 +12,8 @@ import { saveVariants } from './variants';
 type Columns = Updateable<ProductsTable>;
 
 /** Kysely leaves an undefined column alone. */
-const columnsOf = ({ variants, barcode, active, ...form }: ProductForm): Columns & Pick<ProductsTable, 'titleKey'> => ({
+const columnsOf = ({ variants, barcode, active, ...form }: ProductForm): Columns => ({
   ...form,
-  titleKey: nameKey(form.title),
-  brandKey: form.brand && nameKey(form.brand),
   barcode: barcode === '' ? null : barcode,
   active: active === undefined ? undefined : active ? 1 : 0,
 });
@@ -31,7 +30,9 @@ export async function updateOwnProduct(
 }
 
 async function saveProduct(trx: Db, storeId: number, id: number, form: ProductForm): Promise<number> {
-  await updateOwnProduct(trx, storeId, id, columnsOf(form));
+  const saved = await updateOwnProduct(trx, storeId, id, columnsOf(form));
+  const findKey = findKeyOf(saved);
+  if (findKey !== saved.findKey) await updateOwnProduct(trx, storeId, id, { findKey });
   await saveVariants(trx, id, form.variants);
   return id;
 }
@@ -40,7 +41,7 @@ async function insertProduct(trx: Db, storeId: number, form: ProductForm, create
   const { title, categoryId, dispatchDays = DEFAULT_DISPATCH_DAYS } = form;
   const { id } = await trx
     .insertInto('products')
-    .values({ ...columnsOf(form), title, categoryId, dispatchDays, storeId, createdAt })
+    .values({ ...columnsOf(form), title, categoryId, dispatchDays, storeId, createdAt, findKey: findKeyOf(form) })
     .returning('id')
     .executeTakeFirstOrThrow();
   await saveVariants(trx, id, form.variants);

@@ -1,7 +1,7 @@
 import { photoPath, thumbnailPath } from '@toptan/contract/catalogue';
 import type { SellerProduct } from '@toptan/contract/seller-products';
 import { nameKey } from '@toptan/contract/text';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { photoNamesOf } from '../../catalogue/photo-names';
 import { isPostgres, type Db } from '../../db/connect';
 import { pageOfList, readIdPage, type Page } from '../../db/paging';
@@ -40,25 +40,19 @@ export const readOwnProduct = async (db: Db, storeId: number, id: number): Promi
 
 /** Newest first. The buyers' search knows only what is on sale, and a seller must find the rest too. */
 async function findIds(db: Db, storeId: number, text: string): Promise<number[]> {
-  const holds = (column: string, part: string): Expression<SqlBool> =>
-    sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.raw(column)}, ${part}) > 0`;
+  const own = db.selectFrom('products').select('id').where('storeId', '=', storeId);
+  const placeOf = sql.raw(isPostgres(db) ? 'strpos' : 'instr');
   const words = [...new Set(nameKey(text).split(' '))];
-  const own = db.selectFrom('products').select('products.id').where('storeId', '=', storeId);
-  const named = own.where((eb) =>
-    eb.or([
-      eb.and(words.map((word) => eb.or([holds('"titleKey"', word), holds('"brandKey"', word)]))),
-      holds('lower(sku)', text.toLowerCase()),
-    ]),
-  );
+  const named = own.where((eb) => eb.and(words.map((word) => sql<boolean>`${placeOf}("findKey", ${word}) > 0`)));
   const bearers = db.selectFrom('variants').select('productId').where('barcode', '=', text);
-  // These have indexes. The whole sku is among them because `lower` may know only ASCII.
-  const exact = [own.where('sku', '=', text), own.where('barcode', '=', text), own.where('id', 'in', bearers)];
+  const scanned = [own.where('barcode', '=', text), own.where('id', 'in', bearers)];
   // One pass over the store gives both the page and the total, and one text is far quicker to send than many rows.
   const { ids } = await db
-    .selectFrom(named.unionAll(exact).as('found'))
+    .selectFrom(named.unionAll(scanned).as('found'))
     .select(sql<string | null>`string_agg(cast(id as text), ',')`.as('ids'))
     .executeTakeFirstOrThrow();
-  return [...new Set(ids?.split(',').map(Number))].sort((a, b) => b - a);
+  const sorted = (ids?.split(',') ?? []).map(Number).sort((a, b) => b - a);
+  return sorted.filter((id, place) => id !== sorted[place - 1]);
 }
 
 export async function listOwnProducts(
