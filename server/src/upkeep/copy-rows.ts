@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { insertRows } from '../db/bulk-writes';
 import type { Db } from '../db/connect';
@@ -24,6 +25,11 @@ async function* batchesOf(db: Db, { name, primaryKey }: TableLayout): AsyncGener
 export async function copyRows(tables: TableLayout[], from: Db, to: Db): Promise<void> {
   for (const layout of tables) {
     const { name: table, columns } = layout;
-    for await (const rows of batchesOf(from, layout)) await insertRows(to, { table, columns, rows });
+    const batches = batchesOf(from, layout);
+    // One engine reads the next batch while the other writes this one.
+    for (let batch = await batches.next(); !batch.done;) {
+      const written = insertRows(to, { table, columns, rows: batch.value });
+      [batch] = await Promise.all([nextTurn().then(() => batches.next()), written]);
+    }
   }
 }

@@ -6,7 +6,7 @@ import { connect, type Db } from '../db/connect';
 import { migrate } from '../db/migrate';
 import { photoFolderIn, sqliteFileIn, type Marketplace } from '../marketplace';
 import { copyPhotos } from './backup-folder';
-import { copyRows } from './copy-rows';
+import { loadIntoPostgres, loadIntoSqlite } from './load-rows';
 import { dataTablesOf, type TableLayout } from './table-layout';
 
 async function refuseUnlessEmpty(db: Db, tables: TableLayout[]): Promise<void> {
@@ -17,14 +17,6 @@ async function refuseUnlessEmpty(db: Db, tables: TableLayout[]): Promise<void> {
       `This marketplace already holds ${name}, and a restore never overwrites. ` +
         'Point TOPTAN_DATA at a new folder, or DATABASE_URL at a new database.',
     );
-  }
-}
-
-/** PostgreSQL's id counters don't notice rows that bring their own id. */
-async function advanceIds(db: Db, tables: TableLayout[]): Promise<void> {
-  for (const { name } of tables.filter(({ primaryKey }) => primaryKey.join() === 'id')) {
-    const counter = sql`pg_get_serial_sequence(quote_ident(${name}), 'id')`;
-    await sql`select setval(${counter}, max(id)) from ${sql.id(name)}`.execute(db);
   }
 }
 
@@ -43,12 +35,10 @@ export async function restore(market: Marketplace, folder: string): Promise<{ ph
       const tables = await dataTablesOf(source.db);
       await refuseUnlessEmpty(market.db, tables);
       const copied = await copyPhotos(photoFolderIn(folder), photoFolderIn(market.settings.TOPTAN_DATA));
-      await market.db.transaction().execute(async (trx) => {
-        await refuseUnlessEmpty(trx, tables);
-        await copyRows(tables, source.db, trx);
-        if (market.engine === 'postgres') await advanceIds(trx, tables);
-      });
-      if (market.engine === 'postgres') await sql`analyze`.execute(market.db);
+      // Copying the photos may have taken minutes.
+      await refuseUnlessEmpty(market.db, tables);
+      if (market.engine === 'postgres') await loadIntoPostgres(tables, source.db, market.db);
+      else loadIntoSqlite(tables, sqliteFileIn(scratch), sqliteFileIn(market.settings.TOPTAN_DATA));
       return { photoFiles: copied.size };
     } finally {
       await source.db.destroy();

@@ -56,6 +56,7 @@ it('restores what it saved, into a running server and across engines, and trade 
     expect(await copy.cli('restore', folder)).toMatchObject({ code: 0 });
     expect(await contentsOf(copy, tables)).toEqual(await contentsOf(server, tables));
     expect((await copy.get('/products?q=cay')).body.total).toBe(1);
+    await expect(copy.db.deleteFrom('stores').execute()).rejects.toThrow(/foreign key/i);
     await paidOrder(copy, [[variant]]);
     expect(await copy.cli('check')).toMatchObject({ code: 0 });
   }
