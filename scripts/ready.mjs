@@ -34,9 +34,10 @@ function buildIfStale(part) {
   console.error(`Building: ${part}`);
   mkdirSync('dist', { recursive: true });
   // Dated from the start of the build, so that an edit made during it is built next time.
-  writeFileSync(`${stamp}.part`, '');
+  const draft = `${stamp}.${process.pid}`;
+  writeFileSync(draft, '');
   run(`node --import tsx scripts/build/${part}.ts`);
-  renameSync(`${stamp}.part`, stamp);
+  renameSync(draft, stamp);
 }
 
 const words = process.argv.slice(2);

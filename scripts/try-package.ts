@@ -14,7 +14,9 @@ import { waitUntilAnswering } from './toptan-process';
 const folder = mkdtempSync(join(tmpdir(), 'toptan-install-'));
 
 function npm(cwd: string, ...args: string[]): void {
-  execFileSync('npm', args, { cwd, stdio: ['ignore', 'ignore', 'inherit'] });
+  // Where SQLite has to be compiled, leaving out the optimiser saves minutes.
+  const env = { ...process.env, CFLAGS: '-O0', CXXFLAGS: '-O0' };
+  execFileSync('npm', args, { cwd, env, stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
 function packageSource(): string {
