@@ -37,7 +37,8 @@ export function slotsRanked(
     return leaders.ranked(from);
   }
   const { column, sign } = index.columns.keysOf(sort);
-  const rivals = shelves ? Uint32Array.from(shelves.flatMap((shelf) => shelf.sortedBy(sort).slice(0, to))) : hits;
+  const heads = shelves?.map((shelf) => shelf.sortedBy(sort).slice(0, to).reverse());
+  const rivals = heads ? new Uint32Array(new Array<number>().concat(...heads)) : hits;
   // From the end, where the newest products are: they win ties, so the bar is soon hard to pass.
   for (let place = rivals.length - 1; place >= 0; place--) {
     const slot = rivals[place]!;

@@ -51,6 +51,7 @@ export async function openLiveIndex(market: Marketplace): Promise<LiveIndex> {
   }
   async function reloadSynonyms(): Promise<void> {
     index.thesaurus = new Thesaurus((await listSynonyms(db)).map((group) => group.phrases));
+    index.vocabulary.version++;
   }
 
   async function apply(changes: Change[]): Promise<void> {

@@ -13,11 +13,22 @@ export class IntLists {
   values = new Int32Array(0);
   starts = new Int32Array(0);
   ends = new Int32Array(0);
+  /** Only keeps the compiler from dropping the reads of `fetchAhead`. */
+  fetched = 0;
   private used = 0;
   private live = 0;
 
   get(slot: number): Int32Array {
     return this.values.subarray(this.starts[slot] ?? 0, this.ends[slot] ?? 0);
+  }
+
+  /** Reads both ends of the first `count` slots' lists. In so short a loop the waits for memory overlap. */
+  fetchAhead(slots: Uint32Array, count: number): void {
+    const { values, starts, ends } = this;
+    let sum = 0;
+    for (let place = 0; place < count; place++)
+      sum ^= values[starts[slots[place]!]!]! ^ values[ends[slots[place]!]! - 1]!;
+    this.fetched = sum;
   }
 
   set(slot: number, list: number[]): void {

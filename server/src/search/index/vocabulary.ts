@@ -47,7 +47,7 @@ export class Vocabulary {
   readonly words: Word[] = [{ id: NO_WORD, spelling: '', key: '', isNumber: false, isUnit: false }];
   /** By id: how often the visible products use a word. One that none uses any more is as good as unknown. */
   readonly uses: number[] = [0];
-  /** Counts the changes to any product's words, so that what was worked out from them can tell when it is stale. */
+  /** Counts the changes to products' words and to synonyms, so that what rests on them can tell when it is stale. */
   version = 0;
 
   private readonly byToken = new Map<string, Word>();

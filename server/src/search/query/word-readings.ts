@@ -1,5 +1,4 @@
-import { LRUCache } from 'lru-cache';
-import { untilWordsChange } from '../index/remembered';
+import { recentUntilWordsChange } from '../index/remembered';
 import type { Vocabulary, Word, WordIds } from '../index/vocabulary';
 import { LONGEST_ENDING, withoutCase } from '../text/endings';
 import { canMatch, Step, type Departure, type Reading } from './reading';
@@ -10,7 +9,6 @@ const MEANT_SHARE = 0.15;
 /** A word of the catalogue is also read as two words only if both are this long: kalem is not `Kale M`. */
 const MIN_PART_OF_KNOWN = 3;
 const MAX_JOINED_LENGTH = 40;
-const MAX_REMEMBERED_WORDS = 5000;
 
 const single = (words: WordIds, departure: Departure): Reading => ({ steps: [new Step(words)], departure });
 
@@ -66,26 +64,18 @@ function splitReadings(vocabulary: Vocabulary, key: string, known: boolean, unfi
   return readings;
 }
 
-const knownReadings = untilWordsChange(
-  () => new LRUCache<string, Reading[]>({ maxSize: MAX_REMEMBERED_WORDS, sizeCalculation: () => 1 }),
-);
+const remembered = recentUntilWordsChange<readonly Reading[]>();
 
-/** The readings of one word that can match. Buyers type the same words all day, so these are remembered. */
-export function wordReadings(vocabulary: Vocabulary, token: TypedToken, unfinished: boolean): readonly Reading[] {
-  const known = knownReadings(vocabulary);
-  const typed = unfinished ? token.spelling : `${token.spelling} `;
-  let readings = known.get(typed);
-  if (!readings) {
+/** The readings of one word that can match. */
+export const wordReadings = (vocabulary: Vocabulary, token: TypedToken, unfinished: boolean): readonly Reading[] =>
+  remembered(vocabulary, unfinished ? token.spelling : `${token.spelling} `, () => {
     const forms = vocabulary.formsOf(token.key);
-    readings = [
+    return [
       ...formReadings(vocabulary, token, forms),
       ...splitReadings(vocabulary, token.key, forms.length > 0, unfinished),
       ...(unfinished ? growingReadings(vocabulary, token.key, forms) : []),
     ].filter(canMatch);
-    known.set(typed, readings);
-  }
-  return readings;
-}
+  });
 
 /** `zeytin yağı` as zeytinyağı. */
 export function joinedReadings(vocabulary: Vocabulary, key: string, unfinished: boolean): Reading[] {

@@ -1,14 +1,17 @@
 import type { Columns } from '../index/columns';
+import { recentUntilWordsChange } from '../index/remembered';
 import type { SearchIndex } from '../index/search-index';
 import type { Leaders } from '../leaders';
 import { scratchSlots } from '../scratch';
 import type { Understanding } from '../understanding';
 import { COST } from './costs';
+import { learn, type Lore } from './lore';
 import { ThingJudge } from './thing';
 import { TitleFit } from './title-fit';
 
 /** Subtracting from the bar rounds, and must not shut out a hit that ties with it. */
 const ROUNDING = 1e-9;
+const BATCH_SIZE = 32;
 
 /** The slots that are among `others`, and those that aren't. Both lists are in rising order. */
 function split(slots: Uint32Array, others: Uint32Array): [Uint32Array, Uint32Array] {
@@ -28,19 +31,27 @@ function split(slots: Uint32Array, others: Uint32Array): [Uint32Array, Uint32Arr
 const shapeCost = ({ categories, titleLengths }: Columns, categoryCosts: Float64Array, slot: number): number =>
   categoryCosts[categories[slot]!]! + COST.perTitleWord * titleLengths[slot]!;
 
-/** The last place before `end` whose product may cost no more than `bar`, as far as is known without its title. */
-function lastRival(
+/**
+ * Fills `batch` with the slots before place `end` that may cost no more than `bar`, as far as is known without their
+ * titles. It works backwards, from the newest products: they win ties, so the bar is soon hard to pass.
+ */
+function takeRivals(
   columns: Columns,
   categoryCosts: Float64Array,
   slots: Uint32Array,
   end: number,
   bar: number,
-): number {
-  let place = end - 1;
-  while (place >= 0 && columns.standings[slots[place]!]! + shapeCost(columns, categoryCosts, slots[place]!) > bar)
-    place--;
-  return place;
+  batch: Uint32Array,
+): { count: number; end: number } {
+  let count = 0;
+  while (end > 0 && count < batch.length) {
+    const slot = slots[--end]!;
+    if (columns.standings[slot]! + shapeCost(columns, categoryCosts, slot) <= bar) batch[count++] = slot;
+  }
+  return { count, end };
 }
+
+const remembered = recentUntilWordsChange<Lore>();
 
 /** Offers the hits with their costs. `standingOf` is given if a filter has a say in which variant is shown. */
 export function offerByRelevance(
@@ -52,25 +63,30 @@ export function offerByRelevance(
 ): void {
   const fit = new TitleFit(index, query.terms);
   const { cheaper, floor } = fit.lastTermFloor();
+  const thing = new ThingJudge(index, fit);
   const alone = query.terms.length === 1;
   // What `su` names is learnt from su, not from all that begins so.
-  const thing = new ThingJudge(index, fit, alone && cheaper.length > 0 ? cheaper : matches);
+  const lore = alone
+    ? remembered(index.vocabulary, query.text, () => learn(index, fit, thing, cheaper.length > 0 ? cheaper : matches))
+    : learn(index, fit, thing, matches);
   // The more words a buyer types, the less is left to guess.
   const guessWeight = alone ? 1 : COST.guessWeightForPhrases;
-
+  const categoryCosts = lore.categoryCosts.map((cost) => guessWeight * cost);
   const { columns } = index;
-  const categoryCosts = thing.categoryCosts.map((cost) => guessWeight * cost);
+  const batch = scratchSlots(BATCH_SIZE);
+
   /** Only a hit that can still make the page has its title read. */
   function offer(slots: Uint32Array, leastFitCost: number): void {
-    // From the end, where the newest products are: they win ties, so the bar is soon hard to pass.
-    for (let place = slots.length; leaders.bar >= leastFitCost;) {
-      place = lastRival(columns, categoryCosts, slots, place, leaders.bar - leastFitCost + ROUNDING);
-      if (place < 0) return;
-      const slot = slots[place]!;
-      const standing = standingOf ? standingOf(slot) : columns.standings[slot]!;
-      const fitted = standing + shapeCost(columns, categoryCosts, slot) + fit.measure(slot);
-      const cost = fitted > leaders.bar ? fitted : fitted + guessWeight * thing.titleCost();
-      if (cost <= leaders.bar) leaders.offer(slot, cost);
+    for (let end = slots.length, count; end > 0 && leaders.bar >= leastFitCost;) {
+      ({ count, end } = takeRivals(columns, categoryCosts, slots, end, leaders.bar - leastFitCost + ROUNDING, batch));
+      index.names.tokens.fetchAhead(batch, count);
+      for (let place = 0; place < count; place++) {
+        const slot = batch[place]!;
+        const standing = standingOf ? standingOf(slot) : columns.standings[slot]!;
+        const fitted = standing + shapeCost(columns, categoryCosts, slot) + fit.measure(slot);
+        const cost = fitted > leaders.bar ? fitted : fitted + guessWeight * thing.titleCost(lore.accessories);
+        if (cost <= leaders.bar) leaders.offer(slot, cost);
+      }
     }
   }
   const [finished, others] = split(hits, cheaper);
