@@ -44,11 +44,14 @@ async function findIds(db: Db, storeId: number, text: string): Promise<number[]>
   const placeOf = sql.raw(isPostgres(db) ? 'strpos' : 'instr');
   const words = [...new Set(nameKey(text).split(' '))];
   const named = own.where((eb) => eb.and(words.map((word) => sql<boolean>`${placeOf}("findKey", ${word}) > 0`)));
-  const bearers = db.selectFrom('variants').select('productId').where('barcode', '=', text);
-  const scanned = [own.where('barcode', '=', text), own.where('id', 'in', bearers)];
+  const bearers = db
+    .selectFrom('products')
+    .select('id')
+    .where('barcode', '=', text)
+    .unionAll(db.selectFrom('variants').select('productId as id').where('barcode', '=', text));
   // One pass over the store gives both the page and the total, and one text is far quicker to send than many rows.
   const { ids } = await db
-    .selectFrom(named.unionAll(scanned).as('found'))
+    .selectFrom(named.unionAll(own.where('id', 'in', bearers)).as('found'))
     .select(sql<string | null>`string_agg(cast(id as text), ',')`.as('ids'))
     .executeTakeFirstOrThrow();
   const sorted = (ids?.split(',') ?? []).map(Number).sort((a, b) => b - a);
