@@ -238,3 +238,11 @@ test('a workbook that would unpack past the limit is refused unopened', async ()
   zip.writeUInt32LE(MAX_FILE_BYTES, zip.lastIndexOf('PK\x01\x02') + 24);
   expect((await importFile(write(zip, 'huge.xlsx'))).err).toMatch(/over \d+ MB unpacked/);
 });
+
+test('no-break spaces are stored as spaces, and a stock with the decimal mark is told so', async () => {
+  const shop = await startImporting();
+  const list = (stock) => ['title;category;price;stock', `Çekiç\u00A0500\u202Fg;hardware;35,50;${stock}`];
+  expect((await shop.load(list('2,400'))).err).toContain(`"," is the list's decimal mark`);
+  await shop.load(list('2.400'));
+  expect(await shop.catalogue()).toMatchObject([{ title: 'Çekiç 500 g', stock: 2400 }]);
+});

@@ -43,5 +43,7 @@ export function readCount(name: string, cell: string | number, decimalMark?: Dec
     decimalMark,
   );
   if (hundredths !== undefined && hundredths % 100 === 0) return hundredths / 100;
-  throw new BadLine(`the ${name} ${quoted(String(cell))} is not a whole number of 0 or more`);
+  const why =
+    decimalMark && String(cell).includes(decimalMark) ? `, as "${decimalMark}" is the list's decimal mark` : '';
+  throw new BadLine(`the ${name} ${quoted(String(cell))} is not a whole number of 0 or more${why}`);
 }

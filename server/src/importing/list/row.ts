@@ -71,7 +71,8 @@ function readCategory(name: string | undefined): CategoryId | undefined {
   throw new BadLine(`the category ${quoted(name)} is none of ${CATEGORY_CHOICES}`);
 }
 
-const oneLine = (value: Value): string | undefined => value?.toString().replace(/ ?[\r\n\t]\s*/g, ' ');
+/** Line breaks, tabs and the no-break spaces of text pasted from the web all become a space. */
+const oneLine = (value: Value): string | undefined => value?.toString().replace(/ ?[^\S ]\s*/g, ' ');
 
 const photoNames = (value: Value): string[] | undefined =>
   value
