@@ -1,7 +1,7 @@
 import { button, expectAccessible, expectTotal, stockSmallShop, tile } from './support/browsing';
 import { expect, test } from './support/marketplace';
 
-const CONTROLS = '[role=button],[role=link],[role=tab],[role=radio],[role=checkbox],input';
+const CONTROLS = 'a,[role=button],[role=link],[role=tab],[role=radio],[role=checkbox],input';
 
 const smallTargets = (page) =>
   page
@@ -35,6 +35,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expect(page.getByRole('dialog').getByRole('checkbox', { name: 'Akın' })).toBeVisible();
     await check();
     await button(page, 'Close').click();
+    await button(page, /^Sort/).click();
+    await expect(page.getByRole('dialog', { name: 'Sort' })).toBeVisible();
+    await check();
+    await button(page, 'Close').click();
     await tile(page, 'Darbeli Matkap').click();
     await expect(page.getByText('Estimated ship date')).toBeVisible();
     await check();
@@ -46,6 +50,16 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await check();
   });
 }
+
+test('a tile is a link that the keyboard can follow', async ({ page, server }) => {
+  const { hammer } = await stockSmallShop(server);
+  await page.goto('/search?q=cekic');
+  const address = await tile(page, 'Çekiç').getAttribute('href');
+  expect(address).toContain(`/product/${hammer.id}?`);
+  await tile(page, 'Çekiç').press('Enter');
+  await expect(page.getByRole('heading', { name: 'Çekiç' })).toBeVisible();
+  await expect(page).toHaveURL(address);
+});
 
 test.describe('on a Turkish phone', () => {
   test.use({ locale: 'tr-TR' });

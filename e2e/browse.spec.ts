@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { addProduct } from '../server/test/support/seed';
 import {
   button,
+  expectAccessible,
   expectTitles,
   expectTitlesInAnyOrder,
   expectTotal,
@@ -62,6 +63,7 @@ test('a product shows its options, ship date and store, and joins "Recently view
   await page.getByRole('radio', { name: 'Teşhir' }).click();
   await expect(page.getByTestId('product-price')).toHaveText('₺50');
   await expect(page.getByRole('radio', { name: 'Teşhir' })).toContainText('Sold out');
+  await expect(page.getByText('Estimated ship date')).toBeHidden();
 
   await page.goto('/');
   const recent = page.getByRole('heading', { name: 'Recently viewed' }).locator('../..');
@@ -104,6 +106,7 @@ test('photos open full screen, turn and zoom', async ({ page, server }) => {
   await button(page, 'Next photo').click();
   await expect(viewer.getByText('Photo 2 of 3')).toBeVisible();
   await expect(second).toBeInViewport({ ratio: 0.9 });
+  await expectAccessible(page);
   await button(page, 'Zoom in').click();
   expect((await second.boundingBox()).width).toBeGreaterThan(900);
 

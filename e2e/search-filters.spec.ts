@@ -3,6 +3,7 @@ import {
   expectTitles,
   expectTitlesInAnyOrder,
   expectTotal,
+  holdRequests,
   searchBox,
   stockSmallShop,
   tile,
@@ -69,6 +70,22 @@ test('brands hold their places and counts while ticked, can be found, and are dr
   await brand(page, 'Bora').click();
   await button(page, 'Close').click();
   await expectTotal(page, '6 results');
+});
+
+test("a late count never replaces the newer draft's", async ({ page }) => {
+  await page.goto('/search');
+  await openFilters(page);
+  const isSlow = (url) => url.pathname.endsWith('/facets') && url.searchParams.getAll('brand').join() === 'Cam-İş';
+  const release = await holdRequests(page, isSlow);
+  const sent = page.waitForRequest((request) => isSlow(new URL(request.url())));
+  await brand(page, 'Cam-İş').click();
+  const slow = await sent;
+  await brand(page, 'Akın').click();
+  await expect(button(page, 'Show 3 results')).toBeVisible();
+
+  release();
+  await slow.response();
+  await expect(button(page, 'Show 3 results')).toBeVisible();
 });
 
 test('category, stock and several brands survive a reload, and each chip removes its own filter', async ({ page }) => {

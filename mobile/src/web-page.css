@@ -6,6 +6,12 @@
   content-visibility: hidden;
 }
 
+/* Laid out as a `View` is, unless a class says otherwise. */
+:where(.link-area) {
+  display: flex;
+  flex-direction: column;
+}
+
 :root {
   color-scheme: light dark;
   background: rgb(var(--paper));

@@ -22,3 +22,9 @@ test('the hairline is a colour, and draws no border of its own', () => {
   expect(rule).toContain('borderColor');
   expect(rule).not.toContain('borderWidth');
 });
+
+test('text sizes are plain points, for the phone to enlarge', () => {
+  const rule = JSON.stringify(styles.rules['text-title']);
+  expect(rule).toContain('"fontSize":22');
+  expect(rule).toMatch(/lineHeight\W+28\b/);
+});

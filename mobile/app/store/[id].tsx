@@ -15,7 +15,7 @@ export default function StoreRoute(): ReactNode {
   const storeId = idFromRoute(useLocalSearchParams().id);
   const { data: store, error, refetch } = useStoreFront(storeId);
   const terms = store && (
-    <View className="pb-3">
+    <View className="mb-3 bg-wash p-3">
       <StoreTerms store={store} />
     </View>
   );

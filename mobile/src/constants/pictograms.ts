@@ -11,6 +11,9 @@ import textiles from '../../assets/categories/home-textiles.png';
 import kitchenware from '../../assets/categories/kitchenware.png';
 import stationery from '../../assets/categories/stationery.png';
 
+/** The opacity of a pictogram that stands in for a photo. */
+export const FAINT = 0.3;
+
 export const PICTOGRAMS: Record<CategoryId, ImageSourcePropType> = {
   hardware,
   kitchenware,

@@ -32,5 +32,18 @@ export const TYPEFACES = {
   strong: 'PlusJakartaSans_700Bold',
 };
 
+/** Size, line height and letter spacing in points, and how many times the phone's text size setting may enlarge them. */
+export const TYPE_SCALE = {
+  display: { size: 32, line: 40, tracking: -1, growth: 1.3 },
+  title: { size: 22, line: 28, tracking: -0.4, growth: 1.6 },
+  price: { size: 18, line: 24, tracking: -0.3, growth: 2 },
+  label: { size: 12, line: 16, tracking: 1.6, growth: 2 },
+  body: { size: 15, line: 22, tracking: 0, growth: 2 },
+  small: { size: 13, line: 18, tracking: 0, growth: 2 },
+  caption: { size: 12, line: 16, tracking: 0, growth: 2 },
+  tab: { size: 12, line: 16, tracking: 0, growth: 1 },
+};
+
 export const GUTTER = 16;
 export const GRID_GAP = 12;
+export const WIDEST_PAGE = 1024;

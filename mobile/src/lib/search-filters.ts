@@ -8,7 +8,7 @@ export const withoutFilter = (search: SearchQuery, filter: FilterName): SearchQu
 
 export const withoutFilters = (search: SearchQuery): SearchQuery => filterName.options.reduce(withoutFilter, search);
 
-export const hasPriceRange = ({ minPrice, maxPrice }: SearchQuery): boolean => (minPrice ?? maxPrice) !== undefined;
+const hasPriceRange = ({ minPrice, maxPrice }: SearchQuery): boolean => (minPrice ?? maxPrice) !== undefined;
 
 /** Each brand counts as a filter of its own. */
 export const countFilters = (search: SearchQuery): number =>

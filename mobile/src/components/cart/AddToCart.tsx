@@ -29,11 +29,11 @@ export function AddToCart({ product, variant }: { product: ProductPage; variant:
   }
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {held > 0 && (
         <ActionButton kind="outline" label={t('cart.inCart', { qty: held })} onPress={() => openTab('/cart')} />
       )}
-      <ActionButton label={t('cart.add')} disabled={variant.stock === 0} onPress={add} className="flex-1" />
+      <ActionButton label={t('cart.add')} disabled={variant.stock === 0} onPress={add} className="grow" />
     </View>
   );
 }

@@ -18,20 +18,21 @@ interface ProductGridProps extends Pick<
 const CELL = { flexGrow: 1, paddingHorizontal: GRID_GAP / 2, paddingBottom: GRID_GAP };
 
 export function ProductGrid({ renderCorner, header = <View className="h-4" />, ...list }: ProductGridProps): ReactNode {
+  const columns = useGridColumns();
   const renderItem = useCallback(
     ({ item }: { item: ProductSummary }) => (
       <View style={CELL}>
-        <ProductTile product={item} />
+        <ProductTile product={item} wide={columns === 1} />
         {renderCorner && <View className="absolute right-3 top-1.5">{renderCorner(item)}</View>}
       </View>
     ),
-    [renderCorner],
+    [renderCorner, columns],
   );
   return (
     <PagedList
       {...list}
       header={header}
-      numColumns={useGridColumns()}
+      numColumns={columns}
       renderItem={renderItem}
       itemInset={GRID_GAP / 2}
       skeleton={<TileBones />}

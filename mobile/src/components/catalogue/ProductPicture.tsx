@@ -1,5 +1,5 @@
 import type { CategoryId } from '@toptan/contract/categories';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Glyph } from '@/components/ui/Glyph';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -15,12 +15,16 @@ interface ProductPictureProps {
   className?: string;
 }
 
-export function ProductPicture({ photo, categoryId, className = 'w-full' }: ProductPictureProps): ReactNode {
+export const ProductPicture = memo(function ProductPicture({
+  photo,
+  categoryId,
+  className = 'w-full',
+}: ProductPictureProps): ReactNode {
   // A photo that failed offline is tried again on reconnecting.
   const attempt = `${useIsOnline()} ${photo}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
   const drawing = categoryId ? (
-    <Pictogram categoryId={categoryId} size="40%" tone="quiet" />
+    <Pictogram faint categoryId={categoryId} size="36%" />
   ) : (
     <Glyph name="package" size={24} tone="quiet" />
   );
@@ -33,4 +37,4 @@ export function ProductPicture({ photo, categoryId, className = 'w-full' }: Prod
       )}
     </View>
   );
-}
+});

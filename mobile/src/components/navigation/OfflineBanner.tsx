@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsCramped } from '@/hooks/useTextRoom';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   if (useIsOnline()) return null;
   return (
     <View role="status" aria-live="polite" className="flex-row items-center gap-2 bg-ink px-4 py-2">
@@ -14,9 +16,11 @@ export function OfflineBanner(): ReactNode {
       <AppText variant="captionStrong" tone="paper">
         {t('common.offline')}
       </AppText>
-      <AppText variant="caption" tone="paper" className="flex-1 text-right">
-        {t('common.offlineHint')}
-      </AppText>
+      {!cramped && (
+        <AppText variant="caption" tone="paper" className="flex-1 text-right">
+          {t('common.offlineHint')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -35,19 +35,13 @@ const TabFace = memo(function TabFace({
         <Glyph name={icon} size={22} tone={tone} />
         {!!count && (
           <View className="absolute -top-1.5 left-3.5 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-highlight px-1">
-            <AppText variant="captionStrong" tone="paper" allowFontScaling={false}>
+            <AppText variant="tabStrong" tone="paper">
               {Math.min(count, 99)}
             </AppText>
           </View>
         )}
       </View>
-      <AppText
-        variant={active ? 'captionStrong' : 'caption'}
-        tone={tone}
-        numberOfLines={1}
-        allowFontScaling={false}
-        className="my-0.5"
-      >
+      <AppText variant={active ? 'tabStrong' : 'tab'} tone={tone} numberOfLines={1} className="my-0.5">
         {label}
       </AppText>
     </>

@@ -5,21 +5,8 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
 import { useFormats } from '@/hooks/useFormats';
-
-const LOW_STOCK = 5;
-
-export function StockLine({ stock, inverted }: { stock: number; inverted?: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  const low = stock <= LOW_STOCK;
-  return (
-    <AppText variant={low ? 'captionStrong' : 'caption'} tone={inverted ? 'paper' : low ? 'alert' : 'quiet'}>
-      {stock === 0
-        ? t('catalogue.soldOut')
-        : t(low ? 'catalogue.fewLeft' : 'catalogue.stock', { stock: formats.count(stock) })}
-    </AppText>
-  );
-}
+import { useIsCramped } from '@/hooks/useTextRoom';
+import { StockLine } from './StockLine';
 
 interface OptionPickerProps {
   variants: ProductVariant[];
@@ -30,6 +17,7 @@ interface OptionPickerProps {
 export function OptionPicker({ variants, chosen, onPick }: OptionPickerProps): ReactNode {
   const { t } = useTranslation();
   const { lira } = useFormats();
+  const width = useIsCramped() ? 'w-full' : 'w-1/2';
   return (
     <Section title={t('catalogue.options')}>
       <View role="radiogroup" aria-label={t('catalogue.options')} className="-m-1 flex-row flex-wrap">
@@ -42,7 +30,7 @@ export function OptionPicker({ variants, chosen, onPick }: OptionPickerProps): R
               role="radio"
               aria-checked={selected}
               onPress={() => onPick(id)}
-              className="w-1/2 p-1 active:opacity-60"
+              className={`p-1 active:opacity-60 ${width}`}
             >
               <View
                 className={`grow gap-0.5 rounded-md border px-3 py-2.5 ${selected ? 'border-ink bg-ink' : 'border-hairline'}`}

@@ -1,6 +1,6 @@
 import type { ProductPage } from '@toptan/contract/catalogue';
 import type { ProductSummary } from '@toptan/contract/search';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Pictogram } from '@/components/catalogue/Pictogram';
@@ -16,7 +16,7 @@ interface PhotoCarouselProps {
 }
 
 /** Each thumbnail, which the phone mostly has already, shows until its full photo covers it. */
-export function PhotoCarousel({ summary, product, width }: PhotoCarouselProps): ReactNode {
+export const PhotoCarousel = memo(function PhotoCarousel({ summary, product, width }: PhotoCarouselProps): ReactNode {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
   const [viewing, setViewing] = useState(false);
@@ -26,7 +26,7 @@ export function PhotoCarousel({ summary, product, width }: PhotoCarouselProps): 
   if (total === 0) {
     return (
       <View className="items-center justify-center bg-wash" style={{ width, height: width / 2 }}>
-        <Pictogram categoryId={summary.categoryId} size={80} tone="quiet" />
+        <Pictogram faint categoryId={summary.categoryId} size={80} />
       </View>
     );
   }
@@ -58,4 +58,4 @@ export function PhotoCarousel({ summary, product, width }: PhotoCarouselProps): 
       )}
     </View>
   );
-}
+});

@@ -1,12 +1,12 @@
 import type { ProductPage, ProductVariant } from '@toptan/contract/catalogue';
 import type { ProductSummary } from '@toptan/contract/search';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { RatingLine } from '@/components/ui/Stars';
 import { useFormats } from '@/hooks/useFormats';
-import { StockLine } from './OptionPicker';
+import { StockLine } from './StockLine';
 
 interface ProductHeadlineProps {
   summary: ProductSummary;
@@ -14,7 +14,11 @@ interface ProductHeadlineProps {
   variant?: ProductVariant;
 }
 
-export function ProductHeadline({ summary, product, variant }: ProductHeadlineProps): ReactNode {
+export const ProductHeadline = memo(function ProductHeadline({
+  summary,
+  product,
+  variant,
+}: ProductHeadlineProps): ReactNode {
   const { t } = useTranslation();
   const { lira } = useFormats();
   return (
@@ -39,4 +43,4 @@ export function ProductHeadline({ summary, product, variant }: ProductHeadlinePr
       {variant && product?.variants.length === 1 && <StockLine stock={variant.stock} />}
     </View>
   );
-}
+});

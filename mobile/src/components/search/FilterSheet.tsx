@@ -9,8 +9,10 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { PageSheet } from '@/components/ui/PageSheet';
 import { Section } from '@/components/ui/Section';
+import { TextLink } from '@/components/ui/TextLink';
 import { useFilterDraft } from '@/hooks/useFilterDraft';
 import { useFormats } from '@/hooks/useFormats';
+import { useIsCramped } from '@/hooks/useTextRoom';
 import { BrandFilter } from './BrandFilter';
 import { PriceFilter } from './PriceFilter';
 
@@ -54,6 +56,7 @@ interface FilterSheetProps {
 export function FilterSheet({ applied, scope, onApply, onClose }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
+  const cramped = useIsCramped();
   const draft = useFilterDraft(applied, scope);
   const { search, change, choices, priceFault } = draft;
 
@@ -65,13 +68,13 @@ export function FilterSheet({ applied, scope, onApply, onClose }: FilterSheetPro
   const stores = (choices?.stores ?? []).filter(({ id }, at) => at < LEADING_STORES || id === search.storeId);
 
   const footer = (
-    <View className="flex-row gap-3">
-      <ActionButton kind="soft" label={t('catalogue.clear')} onPress={draft.clear} />
+    <View className={cramped ? '-mt-2' : 'flex-row gap-5'}>
+      <TextLink label={t('catalogue.clear')} onPress={draft.clear} className="items-center" />
       <ActionButton
         label={choices && !priceFault ? t('search.showCount', { count: choices.total }) : t('search.show')}
         disabled={priceFault !== undefined}
         onPress={() => onApply(search)}
-        className={`flex-1 ${draft.counted ? '' : 'opacity-70'}`}
+        className={`${cramped ? '' : 'flex-1'} ${draft.counted ? '' : 'opacity-70'}`}
       />
     </View>
   );

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { TextLink } from '@/components/ui/TextLink';
+import { useFilterNames } from '@/hooks/useFilterNames';
 import { cleared, countFilters, withoutFilter } from '@/lib/search-filters';
-import { useFilterNames } from './AppliedFilters';
 
 interface NoMatchesProps {
   search: SearchQuery;

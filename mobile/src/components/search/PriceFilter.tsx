@@ -7,6 +7,7 @@ import { InputBox } from '@/components/ui/InputBox';
 import { Section } from '@/components/ui/Section';
 import type { FilterDraft } from '@/hooks/useFilterDraft';
 import { useFormats } from '@/hooks/useFormats';
+import { useIsCramped } from '@/hooks/useTextRoom';
 
 const TALLEST_BAR = 48;
 /** Keeps a band of one product from filling the chart. */
@@ -14,11 +15,12 @@ const SMALLEST_SCALE = 4;
 
 function Histogram({ bands, search }: { bands: FilterChoices['histogram']; search: SearchQuery }): ReactNode {
   const { lira } = useFormats();
+  const cramped = useIsCramped();
   const { minPrice = 0, maxPrice = Infinity } = search;
   const most = Math.max(SMALLEST_SCALE, ...bands.map(({ count }) => count));
   const scale = [
     bands[0]?.from,
-    bands.length > 2 ? bands[Math.floor(bands.length / 2)]?.from : undefined,
+    bands.length > 2 && !cramped ? bands[Math.floor(bands.length / 2)]?.from : undefined,
     bands.at(-1)?.to,
   ];
   return (
@@ -32,7 +34,7 @@ function Histogram({ bands, search }: { bands: FilterChoices['histogram']; searc
           />
         ))}
       </View>
-      <View className="min-h-4 flex-row justify-between">
+      <View className="min-h-4 flex-row flex-wrap justify-between">
         {scale.map((price, at) => (
           <AppText key={at} variant="caption" tone="quiet">
             {price === undefined ? '' : lira(price)}
@@ -46,12 +48,13 @@ function Histogram({ bands, search }: { bands: FilterChoices['histogram']; searc
 export function PriceFilter({ draft }: { draft: FilterDraft }): ReactNode {
   const { t } = useTranslation();
   const { texts, priceFault } = draft;
+  const cramped = useIsCramped();
   return (
     <Section title={t('search.filter.price')}>
       <Histogram bands={draft.choices?.histogram ?? []} search={draft.search} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {(['min', 'max'] as const).map((bound) => (
-          <View key={bound} className="flex-1 gap-1">
+          <View key={bound} className={`gap-1 ${cramped ? 'w-full' : 'flex-1'}`}>
             <AppText aria-hidden variant="small" tone="quiet">
               {t(`search.${bound}Price`)}
             </AppText>

@@ -5,6 +5,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { ProductGrid } from '@/components/catalogue/ProductGrid';
+import { ChipBones } from '@/components/skeletons/ChipBones';
 import { Eyebrow } from '@/components/ui/Eyebrow';
 import { startSearch, useProductSearch } from '@/hooks/useProductSearch';
 import { useRouteSearch } from '@/hooks/useRouteSearch';
@@ -73,9 +74,10 @@ export function ProductBrowser({ scope, introduction }: ProductBrowserProps): Re
       </View>
       <View>
         <ScrollView ref={chips} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          <View className="min-h-11 flex-row items-center gap-2 px-4">
+          <View className={`flex-row items-center gap-2 px-4 ${results.query.isLoadingError ? '' : 'min-h-11'}`}>
             <AppliedFilters search={search} onChange={change} />
             <QuickChips search={search} facets={firstPage?.facets} typing={typing && !scope} onChange={change} />
+            {results.query.isPending && <ChipBones />}
           </View>
         </ScrollView>
       </View>

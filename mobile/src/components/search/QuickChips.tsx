@@ -1,16 +1,16 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { CategoryId } from '@toptan/contract/categories';
 import type { SearchPage, SearchQuery } from '@toptan/contract/search';
 import { nameKey } from '@toptan/contract/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fetchSuggestions } from '@/api/endpoints/search';
 import { Chip } from '@/components/ui/Chip';
 import { useFormats } from '@/hooks/useFormats';
+import { useSuggestions } from '@/hooks/useSuggestions';
 import { hasBrand, withBrandToggled } from '@/lib/search-filters';
-import { NOT_SAVED } from '@/lib/server-data';
 
 const LEADING_BRANDS = 8;
-const COMPLETIONS = 5;
+const COMPLETIONS = 4;
+const SUGGESTED_BRANDS = 2;
 
 interface QuickChipsProps {
   search: SearchQuery;
@@ -25,14 +25,7 @@ export function QuickChips({ search, facets, typing, onChange }: QuickChipsProps
   const { t } = useTranslation();
   const formats = useFormats();
   const { q = '' } = search;
-  const suggesting = typing && q.trim() !== '';
-  const { data } = useQuery({
-    ...NOT_SAVED,
-    queryKey: ['suggestions', q],
-    queryFn: ({ signal }) => fetchSuggestions(q, signal),
-    enabled: suggesting,
-    placeholderData: keepPreviousData,
-  });
+  const suggestions = useSuggestions(typing ? q : '');
 
   const brandChips = (brands: SearchPage['facets']['brands'], base: SearchQuery): ReactNode[] =>
     brands
@@ -46,11 +39,12 @@ export function QuickChips({ search, facets, typing, onChange }: QuickChipsProps
       <Chip key={id} label={formats.category(id)} count={count} onPress={() => onChange({ ...base, categoryId: id })} />
     ));
 
-  if (suggesting && data) {
+  if (suggestions) {
+    // A category is also suggested for its name in the other language, which is seldom what was meant.
+    const isNamed = ({ id }: { id: CategoryId }): boolean => nameKey(formats.category(id)).includes(nameKey(q));
     const suggested = [
-      ...categoryChips(data.categories, {}),
-      ...brandChips(data.brands.slice(0, 2), {}),
-      ...data.completions
+      ...categoryChips(suggestions.categories.filter(isNamed), {}),
+      ...suggestions.completions
         .filter((text) => nameKey(text) !== nameKey(q))
         .slice(0, COMPLETIONS)
         .map((text) => (
@@ -62,6 +56,11 @@ export function QuickChips({ search, facets, typing, onChange }: QuickChipsProps
             onPress={() => onChange({ ...search, q: text })}
           />
         )),
+      ...brandChips(suggestions.brands.slice(0, SUGGESTED_BRANDS), {}),
+      ...categoryChips(
+        suggestions.categories.filter((category) => !isNamed(category)),
+        {},
+      ),
     ];
     if (suggested.length > 0) return suggested;
   }

@@ -1,13 +1,12 @@
-import { sortOrder, type SearchQuery } from '@toptan/contract/search';
+import type { SearchQuery } from '@toptan/contract/search';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, Platform, Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
-import { PageSheet } from '@/components/ui/PageSheet';
 import { countFilters } from '@/lib/search-filters';
 import { FilterSheet } from './FilterSheet';
+import { SortSheet } from './SortSheet';
 
 function BarButton(props: {
   icon: GlyphName;
@@ -23,8 +22,8 @@ function BarButton(props: {
       onPress={props.onPress}
       className="min-h-11 flex-row items-center gap-1.5 active:opacity-60"
     >
-      <Glyph name={props.icon} size={15} />
       <AppText variant="smallStrong">{props.text}</AppText>
+      <Glyph name={props.icon} size={15} />
       {!!props.count && (
         <AppText variant="smallStrong" tone="highlight">
           {props.count}
@@ -65,38 +64,28 @@ export function ResultsBar({ search, scope, total, onChange }: ResultsBarProps):
   };
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3.5 px-4">
+    <View className="flex-row flex-wrap items-center gap-x-2 px-4">
       <AppText variant="small" tone="quiet" role="status" aria-live="polite" className="grow">
         {found}
       </AppText>
-      <BarButton
-        icon="chevron-down"
-        text={t(`search.sorts.${sort}`)}
-        label={`${t('search.sortBy')}: ${t(`search.sorts.${sort}`)}`}
-        onPress={() => open('sort')}
-      />
-      <BarButton
-        icon="sliders"
-        text={t('search.filters')}
-        label={t('search.filters') + (filters ? `, ${filters}` : '')}
-        count={filters}
-        onPress={() => open('filters')}
-      />
+      <View className="max-w-full flex-row flex-wrap gap-x-4">
+        <BarButton
+          icon="chevron-down"
+          text={t(`search.sorts.${sort}`)}
+          label={`${t('search.sortBy')}: ${t(`search.sorts.${sort}`)}`}
+          onPress={() => open('sort')}
+        />
+        <BarButton
+          icon="sliders"
+          text={t('search.filters')}
+          label={t('search.filters') + (filters ? `, ${filters}` : '')}
+          count={filters}
+          onPress={() => open('filters')}
+        />
+      </View>
       {sheet === 'filters' && <FilterSheet applied={search} scope={scope} onApply={apply} onClose={close} />}
       {sheet === 'sort' && (
-        <PageSheet title={t('search.sortBy')} onClose={close}>
-          <View role="radiogroup" aria-label={t('search.sortBy')}>
-            {sortOrder.options.map((order) => (
-              <ChoiceRow
-                key={order}
-                role="radio"
-                title={t(`search.sorts.${order}`)}
-                checked={order === sort}
-                onPress={() => apply({ ...search, sort: order })}
-              />
-            ))}
-          </View>
-        </PageSheet>
+        <SortSheet chosen={sort} onChoose={(order) => apply({ ...search, sort: order })} onClose={close} />
       )}
     </View>
   );

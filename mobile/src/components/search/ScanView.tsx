@@ -4,15 +4,15 @@ import { CameraView, useCameraPermissions, type BarcodeSettings } from 'expo-cam
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Linking, StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { fetchSearchPage } from '@/api/endpoints/search';
-import { BlankSlate } from '@/components/ui/BlankSlate';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { openProduct } from '@/lib/open-product';
+import { useOpenProduct } from '@/hooks/useOpenProduct';
 import { searchAddress } from '@/lib/search-address';
+import { CameraRefused } from './CameraRefused';
 
 const SHOP_BARCODES: BarcodeSettings = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14', 'code128', 'code39'],
@@ -28,6 +28,7 @@ export function ScanView(): ReactNode {
   const [torch, setTorch] = useState(false);
   const lookup = useMutation({ mutationFn: (code: string) => fetchSearchPage({ q: queryFor(code) }) });
   const lastCode = useRef('');
+  const openProduct = useOpenProduct('replace');
 
   useEffect(() => {
     const returned = AppState.addEventListener('change', (state) => state === 'active' && void checkPermission());
@@ -39,27 +40,13 @@ export function ScanView(): ReactNode {
     lookup.mutate(code, {
       onSuccess({ items: [first], total }) {
         if (total > 1) router.dismissTo(searchAddress({ q: queryFor(code) }));
-        else if (first) openProduct(first, 'replace');
+        else if (first) openProduct(first);
       },
     });
   }
 
   const frame = { back: true, label: t('common.tabs.search'), title: t('search.scan.title') };
-  if (!permission?.granted) {
-    const settings = { label: t('common.openSettings'), onPress: () => Linking.openSettings() };
-    return (
-      <ScreenFrame {...frame}>
-        {permission && (
-          <BlankSlate
-            icon="camera-off"
-            title={t('search.scan.denied')}
-            message={t('search.scan.deniedHint')}
-            action={settings}
-          />
-        )}
-      </ScreenFrame>
-    );
-  }
+  if (!permission?.granted) return <ScreenFrame {...frame}>{permission && <CameraRefused />}</ScreenFrame>;
 
   const unknown = lookup.data?.total === 0 && t('search.scan.unknown', { code: lookup.variables });
   return (

@@ -7,6 +7,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { InputBox } from '@/components/ui/InputBox';
 import { TYPING_PAUSE } from '@/hooks/useSettled';
+import { useIsCramped } from '@/hooks/useTextRoom';
 import { useSearchFocus } from '@/stores/search-focus';
 
 /** Results that come within this time are drawn together with the new search, which spares a slow phone one redraw. */
@@ -26,6 +27,7 @@ interface SearchFieldProps {
 /** Holds the keystrokes itself, so that a letter redraws only the field. */
 export function SearchField({ label, text, onPause, onType, onSubmit }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const input = useRef<TextInput>(null);
   const [unsent, setUnsent] = useState<string>();
   if (unsent === text) setUnsent(undefined);
@@ -69,7 +71,7 @@ export function SearchField({ label, text, onPause, onType, onSubmit }: SearchFi
       ref={input}
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={cramped ? t('common.tabs.search') : label}
       value={shown}
       onChangeText={setUnsent}
       onSubmitEditing={() => onSubmit(shown)}

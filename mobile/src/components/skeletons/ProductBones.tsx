@@ -7,7 +7,6 @@ export function ProductBones({ whole }: { whole: boolean }): ReactNode {
     <Bones className="gap-3">
       {whole && (
         <>
-          <Bone className="h-72 w-full" />
           <Bone className="h-6 w-4/5" />
           <Bone className="h-9 w-2/5" />
         </>

@@ -11,7 +11,7 @@ export const TileBones = memo(function TileBones({ rows = 3 }: { rows?: number }
         <View key={row} className="flex-row gap-3">
           {Array.from({ length: columns }, (_, column) => (
             <View key={column} className="flex-1 border border-hairline">
-              <Bone className="aspect-square w-full" />
+              <Bone className={columns === 1 ? 'h-36' : 'aspect-square w-full'} />
               <View className="gap-2 p-3">
                 <Bone className="h-3 w-11/12" />
                 <Bone className="h-3 w-3/5" />

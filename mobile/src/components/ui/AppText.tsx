@@ -1,19 +1,21 @@
 import { memo, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import type { Swatch } from '@/constants/theme';
+import { TYPE_SCALE, type Swatch } from '@/constants/theme';
 
 const VARIANTS = {
-  display: 'font-display text-[32px] leading-[40px] tracking-[-1px]',
-  title: 'font-display text-[22px] leading-[28px] tracking-[-0.4px]',
-  price: 'font-display text-[18px] leading-[24px] tracking-[-0.3px]',
-  label: 'font-strong text-[12px] leading-[16px] tracking-[1.6px]',
-  body: 'font-text text-[15px] leading-[22px]',
-  strong: 'font-strong text-[15px] leading-[22px]',
-  small: 'font-text text-[13px] leading-[18px]',
-  smallStrong: 'font-strong text-[13px] leading-[18px]',
-  caption: 'font-text text-[12px] leading-[16px]',
-  captionStrong: 'font-strong text-[12px] leading-[16px]',
-};
+  display: ['font-display text-display', TYPE_SCALE.display],
+  title: ['font-display text-title', TYPE_SCALE.title],
+  price: ['font-display text-price', TYPE_SCALE.price],
+  label: ['font-strong text-label', TYPE_SCALE.label],
+  body: ['font-text text-body', TYPE_SCALE.body],
+  strong: ['font-strong text-body', TYPE_SCALE.body],
+  small: ['font-text text-small', TYPE_SCALE.small],
+  smallStrong: ['font-strong text-small', TYPE_SCALE.small],
+  caption: ['font-text text-caption', TYPE_SCALE.caption],
+  captionStrong: ['font-strong text-caption', TYPE_SCALE.caption],
+  tab: ['font-text text-tab', TYPE_SCALE.tab],
+  tabStrong: ['font-strong text-tab', TYPE_SCALE.tab],
+} as const;
 
 const TONES = {
   ink: 'text-ink',
@@ -37,11 +39,6 @@ export const AppText = memo(function AppText({
   className = '',
   ...text
 }: AppTextProps): ReactNode {
-  return (
-    <Text
-      maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
-      {...text}
-    />
-  );
+  const [classes, { growth }] = VARIANTS[variant];
+  return <Text maxFontSizeMultiplier={growth} className={`${classes} ${TONES[tone]} ${className}`} {...text} />;
 });

@@ -23,7 +23,7 @@ export function InputBox({ invalid, leading, trailing, className = '', ...input 
         maxFontSizeMultiplier={2}
         aria-invalid={invalid}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 px-3 py-2.5 font-text text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-[46px]'}`}
+        className={`min-w-0 flex-1 px-3 py-2.5 font-text text-[1rem] text-ink web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-[46px]'}`}
         {...input}
         onFocus={(event) => {
           setFocused(true);

@@ -20,13 +20,13 @@ export function Notice({ text, kind = 'info', icon, action, className = '' }: No
     <View
       role={failed ? 'alert' : 'status'}
       aria-live="polite"
-      className={`flex-row items-center gap-3 border px-3 ${failed ? 'border-alert' : 'border-wash bg-wash'} ${className}`}
+      className={`flex-row flex-wrap items-center justify-end gap-x-3 border px-3 ${failed ? 'border-alert' : 'border-wash bg-wash'} ${className}`}
     >
       <Glyph name={icon ?? (failed ? 'alert-circle' : 'info')} size={18} tone={tone} />
-      <AppText variant="small" tone={tone} className="flex-1 py-3">
+      <AppText variant="small" tone={tone} className="min-w-[50%] flex-1 py-3">
         {text}
       </AppText>
-      {action && <TextLink {...action} className="max-w-[40%]" />}
+      {action && <TextLink {...action} className="max-w-full" />}
     </View>
   );
 }

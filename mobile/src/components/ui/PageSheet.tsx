@@ -37,7 +37,7 @@ export function PageSheet({ title, onClose, footer, tall, children }: PageSheetP
         <View className="flex-1 justify-end bg-black/50" style={{ paddingTop: top + 24 }}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <View
-            className={`w-full max-w-2xl self-center border-t border-hairline bg-paper ${tall ? 'flex-1' : 'shrink'}`}
+            className={`w-full max-w-2xl self-center border-t border-hairline bg-paper md:border-x ${tall ? 'flex-1' : 'shrink'}`}
             style={{ paddingBottom: typing ? 0 : bottom }}
           >
             <View className="flex-row items-center gap-3 border-b border-hairline px-4 py-3">

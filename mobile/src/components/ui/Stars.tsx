@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
@@ -19,7 +19,13 @@ export function Stars({ rating, size = 14 }: { rating: number; size?: number }):
 }
 
 /** "★ 4.5 (12)", or that there is no rating yet. */
-export function RatingLine({ rating, count }: { rating: number | null; count?: number }): ReactNode {
+export const RatingLine = memo(function RatingLine({
+  rating,
+  count,
+}: {
+  rating: number | null;
+  count?: number;
+}): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   if (rating === null) {
@@ -39,4 +45,4 @@ export function RatingLine({ rating, count }: { rating: number | null; count?: n
       {`★ ${formats.rating(rating)}${counted}`}
     </AppText>
   );
-}
+});

@@ -15,7 +15,7 @@ export function TextLink({ label, onPress, tone, className = '' }: TextLinkProps
     <Pressable
       role="button"
       onPress={() => void onPress()}
-      className={`min-h-11 min-w-11 justify-center active:opacity-60 ${className}`}
+      className={`min-h-11 min-w-11 justify-center py-2 active:opacity-60 ${className}`}
     >
       <AppText variant="smallStrong" tone={tone} className="underline">
         {label}

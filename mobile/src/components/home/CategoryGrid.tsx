@@ -3,24 +3,28 @@ import type { SearchPage } from '@toptan/contract/search';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pictogram } from '@/components/catalogue/Pictogram';
 import { AppText } from '@/components/ui/AppText';
+import { LinkArea } from '@/components/ui/LinkArea';
 import { useFormats } from '@/hooks/useFormats';
-import { useGridColumns } from '@/hooks/useGridColumns';
+import { useIsCramped, useTextRoom } from '@/hooks/useTextRoom';
 import { searchAddress } from '@/lib/search-address';
-import { Pictogram } from './Pictogram';
+
+const FIVE_ACROSS_FROM = 720;
 
 /** The ten categories as one ruled table: two across on a phone, five on a tablet. */
 export function CategoryGrid({ counts }: { counts: SearchPage['facets']['categories'] | undefined }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const width = useGridColumns() > 2 ? 'w-1/5' : 'w-1/2';
+  const [cramped, room] = [useIsCramped(), useTextRoom()];
+  const width = cramped ? 'w-full' : room >= FIVE_ACROSS_FROM ? 'w-1/5' : 'w-1/2';
   return (
     <View className="flex-row flex-wrap border-l border-t border-hairline">
       {CATEGORY_IDS.map((categoryId) => (
-        <Pressable
+        <LinkArea
           key={categoryId}
-          role="link"
+          href={searchAddress({ categoryId })}
           onPress={() => router.navigate(searchAddress({ categoryId }))}
           className={`gap-2 border-b border-r border-hairline p-3 active:bg-wash ${width}`}
         >
@@ -33,7 +37,7 @@ export function CategoryGrid({ counts }: { counts: SearchPage['facets']['categor
             )}
           </View>
           <AppText variant="strong">{formats.category(categoryId)}</AppText>
-        </Pressable>
+        </LinkArea>
       ))}
     </View>
   );
