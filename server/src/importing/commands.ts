@@ -3,6 +3,7 @@ import { listingFields, storeName } from '@toptan/contract/listing';
 import { InvalidArgumentError } from 'commander';
 import { wholeNumberArgument } from '../cli/arguments';
 import { report, type Commands, type OperatorConsole } from '../cli/console';
+import { argumentOf } from '../cli/schema-argument';
 import { describeReport } from './describe-report';
 import { FaultyList } from './faults';
 import type { ImportOptions, Progress } from './import-file';
@@ -15,7 +16,7 @@ function given<Value>(value: Value | undefined, advice: string): Value {
   return value;
 }
 
-const storeArgument = (name: string): string => given(storeName.safeParse(name).data, 'Give a store name.');
+const storeArgument = argumentOf(storeName, 'Give a store name.');
 
 const categoryArgument = (name: string): CategoryId => given(categoryNamed(name), `Give one of ${CATEGORY_CHOICES}.`);
 
