@@ -88,16 +88,9 @@ export function correct(index: SearchIndex, query: ExpandedQuery): string | null
   return rewritten(index, query, changes);
 }
 
-/** How often the catalogue uses the term as one word. Its finished forms are mostly among the unfinished ones too. */
-function usesOf({ vocabulary }: SearchIndex, { readings }: ExpandedTerm): number {
-  let [finished, unfinished] = [0, 0];
-  for (const { steps, departure } of readings) {
-    const uses = steps.length === 1 ? vocabulary.usesOf(steps[0]!.words) : 0;
-    if (departure === 'unfinished') unfinished += uses;
-    else finished += uses;
-  }
-  return Math.max(finished, unfinished);
-}
+/** How often the catalogue has the term as it is typed. Other endings don't count: kalbı may be kalıbı, not kalp. */
+const usesOf = ({ vocabulary }: SearchIndex, term: ExpandedTerm): number =>
+  term.unfinished ? vocabulary.usesOf(vocabulary.beginningWith(keyOf(term))) : vocabulary.usage(keyOf(term));
 
 /** For a query that finds a stray few products: a near spelling that finds many. */
 export function suggestSpelling(index: SearchIndex, query: ExpandedQuery, found: number): string | null {

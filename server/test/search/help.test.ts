@@ -28,6 +28,11 @@ describe('typos', () => {
     expect(await search({ q: 'alüminyum' })).toMatchObject({ total: 12, suggestedQuery: null });
   });
 
+  it('offers the likelier word when a slip reads as a form of a common one', async () => {
+    const { search } = await openShop(['Kalp Kek Süsü', ...copies(25, 'Kalp Yastık'), ...copies(8, 'Kek Kalıbı')]);
+    expect(await search({ q: 'kek kalbı' })).toMatchObject({ total: 1, suggestedQuery: 'kek kalıbı' });
+  });
+
   it('does not correct because a filter emptied the list', async () => {
     const { search } = await openShop([
       { title: 'Kase', price: 10 },
