@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { openShop } from './shop';
 
@@ -34,4 +35,24 @@ it('marks sold-out products, and sinks them under relevance only', async () => {
   expect((await search({ q: 'bardak' })).items.map((item) => item.inStock)).toEqual([true, false]);
   expect((await search()).items.map((item) => item.inStock)).toEqual([true, false]);
   for (const sort of ['price_asc', 'newest']) expect((await titles('bardak', { sort }))[0]).toBe('Bardak');
+});
+
+it('pages through every match once, though each page reads only the titles that can reach it', async () => {
+  const word = fc.constantFrom('Tava', 'Tavası', 'Tavan', 'Tabak', 'Kapağı', 'Çelik', 'için', 'Seti', '20 cm');
+  const product = fc.record({
+    title: fc.array(word, { minLength: 1, maxLength: 5 }).map((words) => words.join(' ')),
+    categoryId: fc.constantFrom('kitchenware', 'camping-gear'),
+    description: fc.constantFrom('', 'tava'),
+    stock: fc.nat(3),
+  });
+  const { search } = await openShop(fc.sample(product, 250));
+  for (const q of ['ta', 'tava', 'tava ', 'çelik ta', 'tava için', '20 cm tava']) {
+    const { total } = await search({ q });
+    const ids = new Set();
+    for (let page = 1; page <= Math.ceil(total / 20); page++) {
+      for (const { id } of (await search({ q, page })).items) ids.add(id);
+    }
+    expect(total, q).toBeGreaterThan(20);
+    expect(ids.size, q).toBe(total);
+  }
 });
