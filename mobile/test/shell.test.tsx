@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { profileRoute } from '@toptan/contract/account';
+import { searchRoute } from '@toptan/contract/search';
 import { callRoute } from '@/api/client';
 import { privateKey } from '@/lib/query-keys';
 import { serverData } from '@/lib/server-data';
@@ -39,6 +41,15 @@ test('a revoked token ends the session, wipes private data and leads to Account'
   expect(serverData.getQueryData(privateKey('whoami'))).toBeUndefined();
 });
 
+test('an answer from before the signal was lost leaves the banner up', async () => {
+  openApp();
+  await screen.findByRole('tab', { name: 'Home' });
+  const onItsWay = callRoute(searchRoute);
+  setAirplaneMode(server, true);
+  await onItsWay;
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
 test('losing the signal shows the banner and signs no one out', async () => {
   const member = await addMember(server);
   await signInAs(member);
@@ -50,5 +61,5 @@ test('losing the signal shows the banner and signs no one out', async () => {
   expect(useSession.getState().token).toBe(member.token);
 
   setAirplaneMode(server, false);
-  await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
 });

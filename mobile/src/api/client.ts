@@ -57,9 +57,11 @@ function requestFor<Spec extends RouteSpec>(route: Spec, call: RouteCall<Spec>, 
 
 /** A read gets a second try after a dropped connection or a 5xx. A write is never sent twice unasked. */
 async function send(request: AxiosRequestConfig, mayRetry: boolean): Promise<AxiosResponse<unknown>> {
+  const sentOffline = !onlineManager.isOnline();
   try {
     const response = await http.request<unknown>(request);
-    onlineManager.setOnline(true);
+    // An answer that was on its way before the signal was lost doesn't show that it is back.
+    if (sentOffline) onlineManager.setOnline(true);
     if (response.status < 500 || !mayRetry) return response;
   } catch (error) {
     if (isCancel(error)) throw error;
