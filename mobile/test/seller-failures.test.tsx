@@ -23,7 +23,7 @@ async function expectNeedsConnection(...buttons) {
   await screen.findAllByText('Needs connection');
   for (const name of buttons) expect(screen.getByRole('button', { name })).toBeDisabled();
   setAirplaneMode(server, false);
-  await waitFor(() => expect(screen.queryByText('Needs connection')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Needs connection')).not.toBeOnTheScreen());
 }
 
 test('shipping keeps what was typed through a failure and a lost signal', async () => {

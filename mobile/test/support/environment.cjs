@@ -22,3 +22,7 @@ module.exports = class extends PhoneEnvironment {
     this.global.serverHelpers = await (helpers ??= loadHelpers());
   }
 };
+
+// Left to itself, a finished worker frees its gigabyte of heap for longer than the half second that Jest allows. This
+// event comes only when nothing is pending, so a real leak is still reported.
+if (process.send) process.once('beforeExit', () => process.exit());
