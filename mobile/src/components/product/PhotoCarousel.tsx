@@ -4,10 +4,10 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Pictogram } from '@/components/catalogue/Pictogram';
-import { ServerPhoto } from '@/components/catalogue/ServerPhoto';
 import { Tag } from '@/components/ui/Tag';
 import { PhotoPager } from './PhotoPager';
 import { PhotoViewer } from './PhotoViewer';
+import { SharpeningPhoto } from './SharpeningPhoto';
 
 interface PhotoCarouselProps {
   summary: ProductSummary;
@@ -15,7 +15,6 @@ interface PhotoCarouselProps {
   width: number;
 }
 
-/** Each thumbnail, which the phone mostly has already, shows until its full photo covers it. */
 export const PhotoCarousel = memo(function PhotoCarousel({ summary, product, width }: PhotoCarouselProps): ReactNode {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
@@ -42,7 +41,7 @@ export const PhotoCarousel = memo(function PhotoCarousel({ summary, product, wid
       onPress={() => setViewing(true)}
       className="flex-1"
     >
-      {[thumbnails[at], photos[at]].map((path) => path && <ServerPhoto key={path} path={path} />)}
+      <SharpeningPhoto thumbnail={thumbnails[at]} photo={photos[at]} />
     </Pressable>
   );
   return (

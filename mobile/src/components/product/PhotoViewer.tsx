@@ -2,10 +2,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ServerPhoto } from '@/components/catalogue/ServerPhoto';
 import { AppText } from '@/components/ui/AppText';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { PhotoPager } from './PhotoPager';
+import { SharpeningPhoto } from './SharpeningPhoto';
 
 const ZOOM = 2.5;
 
@@ -52,7 +52,7 @@ export function PhotoViewer({ photos, thumbnails, firstIndex, onClose }: PhotoVi
   };
   const photoAt = (at: number): ReactNode => (
     <Pressable aria-hidden tabIndex={-1} onPress={toggleZoom} className="flex-1">
-      {[thumbnails[at], photos[at]].map((path) => path && <ServerPhoto key={path} path={path} />)}
+      <SharpeningPhoto thumbnail={thumbnails[at]} photo={photos[at]} />
     </Pressable>
   );
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
 import { InputBox } from '@/components/ui/InputBox';
 import { Section } from '@/components/ui/Section';
 import type { FilterDraft } from '@/hooks/useFilterDraft';
@@ -70,11 +71,7 @@ export function PriceFilter({ draft }: { draft: FilterDraft }): ReactNode {
           </View>
         ))}
       </View>
-      {priceFault && (
-        <AppText variant="small" tone="alert" role="alert">
-          {t(priceFault === 'order' ? 'search.minAboveMax' : 'search.notAPrice')}
-        </AppText>
-      )}
+      <FieldError text={priceFault && t(priceFault === 'order' ? 'search.minAboveMax' : 'search.notAPrice')} />
     </Section>
   );
 }

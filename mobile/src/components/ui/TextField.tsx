@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Eyebrow } from './Eyebrow';
+import { FieldError } from './FieldError';
 import { InputBox, type InputBoxProps } from './InputBox';
 
 export interface TextFieldProps extends Omit<InputBoxProps, 'invalid'> {
@@ -15,9 +16,10 @@ export function TextField({ label, error, hint, className = '', ...input }: Text
     <View className={`gap-1.5 ${className}`}>
       <Eyebrow aria-hidden>{label}</Eyebrow>
       <InputBox aria-label={label} accessibilityHint={error ?? hint} invalid={!!error} {...input} />
-      {!!(error || hint) && (
-        <AppText variant="small" tone={error ? 'alert' : 'quiet'} role={error ? 'alert' : undefined}>
-          {error || hint}
+      <FieldError text={error} />
+      {!error && !!hint && (
+        <AppText variant="small" tone="quiet">
+          {hint}
         </AppText>
       )}
     </View>
