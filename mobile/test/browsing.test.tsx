@@ -47,6 +47,20 @@ test('typing finds a product, and the count is announced', async () => {
   else expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('1 result', { queue: true });
 });
 
+test("a row's size that arrives after the list has shrunk does no harm", async () => {
+  openApp('/search');
+  await screen.findByText('Çekiç');
+  const reports = screen.root
+    .findAll(({ type, props }) => type === 'View' && props.index > 0 && props.onLayout)
+    .map(({ props }) => props.onLayout);
+  expect(reports).not.toHaveLength(0);
+
+  fireEvent.changeText(screen.getByLabelText('Search products'), 'cekic');
+  await screen.findByText('1 result');
+  for (const report of reports)
+    expect(() => report({ nativeEvent: { layout: { width: 1, height: 1 } } })).not.toThrow();
+});
+
 test('pulling the list down refreshes it', async () => {
   openApp('/search?categoryId=camping-gear');
   await screen.findByText('No products match');

@@ -10,6 +10,7 @@ import type { ListPage, PagedQuery } from '@/hooks/usePagedQuery';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { FailureNotice } from './FailureNotice';
 import { FailureSlate } from './FailureSlate';
+import { ListCell } from './ListCell';
 import { Notice } from './Notice';
 
 /** The next page is asked for this many screens before the end. */
@@ -64,6 +65,7 @@ export function PagedList<Item extends { id: number }>(props: PagedListProps<Ite
     <FlashList
       data={list.items}
       keyExtractor={(item) => String(item.id)}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <View style={inset}>
           {header}
