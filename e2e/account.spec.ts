@@ -29,6 +29,7 @@ test('signing up names bad input on its field, keeps the rest, and lasts until t
   await fill(page, { 'E-mail': ' ALİ@example.com' });
   await button(page, 'Sign up').click();
   await expect(shown(page, 'ali@example.com')).toBeVisible();
+  await expect(page).toHaveURL('/account');
   await page.reload();
   await expect(shown(page, 'Ali Demir')).toBeVisible();
 
