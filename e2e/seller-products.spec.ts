@@ -75,6 +75,8 @@ test('a quick edit of a stock that has changed is refused until the seller has s
   await sellDownTo(server, 7);
   await field(page, 'Stock').fill('12');
   await field(page, 'Price (₺)').fill('89,5');
+  await button(page, /10 in stock/).click();
+  await expect(field(page, 'Price (₺)')).toHaveValue('89,5');
   await button(page, 'Save').click();
   await expect(page.getByText('Stock is now 7')).toBeVisible();
   expect((await ownProducts())[1].variants).toMatchObject([{ price: 100, stock: 7 }]);

@@ -25,7 +25,8 @@ function VariantLine({ variant }: { variant: OwnVariant }): ReactNode {
         role="button"
         aria-expanded={open}
         accessibilityHint={t('listing.quickEdit')}
-        onPress={() => setOpen(!open)}
+        // Only Save and Cancel close the fields, so that a stray tap drops no typed figure.
+        onPress={() => setOpen(true)}
         className="min-h-11 flex-row items-center gap-3 active:opacity-60"
       >
         <AppText variant="small" className="flex-1">
@@ -37,7 +38,7 @@ function VariantLine({ variant }: { variant: OwnVariant }): ReactNode {
         <AppText variant="strong" className="min-w-16 text-right">
           {lira(variant.price)}
         </AppText>
-        <Glyph name={open ? 'chevron-up' : 'edit-2'} size={16} tone="quiet" />
+        <Glyph name="edit-2" size={16} tone={open ? 'ink' : 'quiet'} />
       </Pressable>
       {open && <QuickEdit variant={variant} onClose={() => setOpen(false)} />}
     </View>
