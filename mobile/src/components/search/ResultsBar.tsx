@@ -65,9 +65,13 @@ export function ResultsBar({ search, scope, total, onChange }: ResultsBarProps):
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 px-4">
-      <AppText variant="small" tone="quiet" role="status" aria-live="polite" className="grow">
-        {found}
-      </AppText>
+      <View role="status" aria-live="polite" className="grow">
+        {!!found && (
+          <AppText variant="small" tone="quiet" role="heading">
+            {found}
+          </AppText>
+        )}
+      </View>
       <View className="max-w-full flex-row flex-wrap gap-x-4">
         <BarButton
           icon="chevron-down"
