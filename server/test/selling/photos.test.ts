@@ -32,6 +32,18 @@ it('turns a photo upright and drops its EXIF data, in the thumbnail too', async 
   expect((await server.get(`/products/${id}`)).body.photos).toEqual([photo.path]);
 });
 
+it("keeps a busy picture's thumbnail under 20 KB", async () => {
+  const { server, upload } = await withProduct();
+  const noise = { type: 'gaussian', mean: 128, sigma: 80 };
+  const busy = sharp({ create: { width: 400, height: 400, channels: 3, background: 'grey', noise } });
+
+  const [photo] = (await upload(await busy.png().toBuffer())).body.photos;
+
+  const sizeOf = async (path) => (await server.app.inject(path)).rawPayload.length;
+  expect(await sizeOf(photo.path)).toBeGreaterThan(60_000);
+  expect(await sizeOf(photo.thumbnail)).toBeLessThan(20_000);
+});
+
 it.each([
   ['text', Buffer.from('fiyat listesi')],
   ['an empty file', Buffer.alloc(0)],
