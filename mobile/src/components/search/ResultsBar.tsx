@@ -65,13 +65,9 @@ export function ResultsBar({ search, scope, total, onChange }: ResultsBarProps):
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 px-4">
-      <View role="status" aria-live="polite" className="grow">
-        {!!found && (
-          <AppText variant="small" tone="quiet" role="heading">
-            {found}
-          </AppText>
-        )}
-      </View>
+      <AppText variant="small" tone="quiet" role={found ? 'heading' : undefined} aria-live="polite" className="grow">
+        {found}
+      </AppText>
       <View className="max-w-full flex-row flex-wrap gap-x-4">
         <BarButton
           icon="chevron-down"
